@@ -1,0 +1,3 @@
+import { createProgram } from './src/backoffice/createProgram.js';
+
+await createProgram().parseAsync();

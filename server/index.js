@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import closeWithGrace from 'close-with-grace';
+
+import { attachApi } from './src/attachApi.js';
+import { systemClock } from './src/clock.js';
+import { loadServerConfig } from './src/config.js';
+import { createPool } from './src/database/pool.js';
+import { createLogger } from './src/logger.js';
+import { createEmailSender } from './src/senders/emailSender.js';
+import { createSmsSender } from './src/senders/smsSender.js';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+const config = loadServerConfig(process.env);
+const logger = createLogger(config);
+const pool = createPool(config, logger);
+const httpServer = createServer();
+
+const api = await attachApi(httpServer, {
+  config,
+  pool,
+  logger,
+  clock: systemClock,
+  smsSender: createSmsSender(config),
+  emailSender: createEmailSender(config),
+});
+await once(httpServer.listen(config.port, config.host), 'listening');
+
+closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+  logger[err ? 'error' : 'info']({ err, signal }, 'shutting down');
+  await api.close();
+  await pool.end();
+});
+logger.info({ port: httpServer.address().port }, 'listening');

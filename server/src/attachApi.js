@@ -1,0 +1,21 @@
+import { promisify } from 'node:util';
+
+import { createApp } from './createApp.js';
+import { attachMessageSignals } from './notifications/messageSignals.js';
+import { startWorker } from './startWorker.js';
+
+/**
+ * Serves the API and its WebSocket endpoint on `httpServer` and starts the background jobs.
+ * `context` is the argument of `createApp`. `close()` waits for requests and jobs in progress.
+ */
+export async function attachApi(httpServer, context) {
+  httpServer.on('request', createApp(context));
+  const messageSignals = await attachMessageSignals(httpServer, context);
+  const worker = await startWorker(context);
+  return {
+    async close() {
+      const closeHttpServer = promisify(httpServer.close.bind(httpServer));
+      await Promise.all([closeHttpServer(), messageSignals.close(), worker.stop()]);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import express from 'express';
+
+export function createAuthRouter() {
+  return express.Router();
+}

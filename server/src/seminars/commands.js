@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createSeminarsCommand() {
+  return new Command('seminars');
+}

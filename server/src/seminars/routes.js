@@ -1,0 +1,5 @@
+import express from 'express';
+
+export function createSeminarRouter() {
+  return express.Router();
+}

@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createSwitchesCommand() {
+  return new Command('switches');
+}
