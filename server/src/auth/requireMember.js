@@ -1,9 +1,14 @@
 import { hashToken } from './tokens.js';
 import { ApiError } from '../http/ApiError.js';
 
+/** Returns the request's Bearer token, or undefined. */
+export function findAccessToken(request) {
+  return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+}
+
 /** Returns the stored form of the request's Bearer token. Throws `unauthorised` where there is none. */
 export function getAccessTokenHash(request) {
-  const accessToken = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+  const accessToken = findAccessToken(request);
   if (!accessToken) throw new ApiError('unauthorised');
   return hashToken(accessToken);
 }
