@@ -1,0 +1,73 @@
+import { getBusinessDate } from '@banyan/domain/dates';
+
+import { calculateBalances, formatHoldings } from './balances.js';
+import { formatAmount } from './fixedPoint.js';
+import { buildLedger } from './ledger.js';
+import { readMemberAccounts, readPriceSeries } from './queries.js';
+import { ApiError } from '../http/ApiError.js';
+
+function mapAccountRow(row) {
+  return {
+    accountNo: row.account_no,
+    schemeId: row.scheme_id,
+    type: row.type,
+    employerName: row.employer_name,
+    vestingPercent: row.vesting_percent,
+    directionStrategy: row.strategy,
+    directionEffectiveDate: row.effective_date,
+    direction: row.direction ?? [],
+    ledger: buildLedger(row.summaries ?? []),
+  };
+}
+
+/** Returns the prices of every fund in the accounts' transactions, and the latest day that has one. */
+async function loadValuation(accounts, loadPriceSeries) {
+  const prices = new Map();
+  for (const { ledger } of accounts) {
+    for (const { fundId } of ledger.funds) {
+      if (!prices.has(fundId)) prices.set(fundId, await loadPriceSeries(fundId));
+    }
+  }
+  const latestDays = [...prices.values()].map((series) => series.days.at(-1));
+  return { prices, valuationDay: prices.size === 0 ? null : Math.max(...latestDays) };
+}
+
+/**
+ * Loads `{ member, accounts, valuation }`, from which all of a member's figures are computed.
+ * `loadPriceSeries(fundId, priceVersion)` resolves to a fund's prices.
+ */
+export async function loadPortfolio(database, { memberId, now }, loadPriceSeries) {
+  const rows = await readMemberAccounts(database, { memberId, businessDate: getBusinessDate(now) });
+  if (rows.length === 0) throw new ApiError('notFound');
+  const [{ name_en, name_zh, price_version: priceVersion }] = rows;
+  const accounts = rows.filter((row) => row.account_no !== null).map(mapAccountRow);
+  const valuation = await loadValuation(accounts, (fundId) => loadPriceSeries(fundId, priceVersion));
+  return { member: { id: memberId, name_en, name_zh }, accounts, valuation };
+}
+
+/** Returns the account `accountNo` of `portfolio`. Throws `notFound` where the member has no such account. */
+export function getAccount(portfolio, accountNo) {
+  const account = portfolio.accounts.find((candidate) => candidate.accountNo === accountNo);
+  if (!account) throw new ApiError('notFound');
+  return account;
+}
+
+/**
+ * Reads how one account is invested, in the formats of `GET /account`. Every query runs on `database`,
+ * which can be a client in a transaction. Throws `notFound` where the member has no such account.
+ */
+export async function readAccountAllocation(database, { memberId, accountNo, now }) {
+  const portfolio = await loadPortfolio(database, { memberId, now }, (fundId) =>
+    readPriceSeries(database, fundId),
+  );
+  const account = getAccount(portfolio, accountNo);
+  const { balance, holdings } = calculateBalances(account, portfolio.valuation);
+  return {
+    accountNo,
+    schemeId: account.schemeId,
+    balance: formatAmount(balance),
+    holdings: formatHoldings(holdings),
+    directionStrategy: account.directionStrategy,
+    direction: account.direction,
+  };
+}
