@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { createAction } from './createAction.js';
+import { createImportCommand } from './importCommand.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createSeminarsCommand } from '../seminars/commands.js';
 import { createSwitchesCommand } from '../switches/commands.js';
@@ -16,5 +17,8 @@ export function createProgram() {
         console.log(`Applied ${migrationNames.length} migrations.`);
       }),
     );
-  return program.addCommand(createSwitchesCommand()).addCommand(createSeminarsCommand());
+  return program
+    .addCommand(createImportCommand())
+    .addCommand(createSwitchesCommand())
+    .addCommand(createSeminarsCommand());
 }

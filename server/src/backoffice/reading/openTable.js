@@ -1,0 +1,112 @@
+import { CsvError } from 'csv-parse';
+
+import { normaliseName } from './normaliseName.js';
+import { listRecordSources } from './recordSources.js';
+import { IMPORT_LIMITS, MEGABYTE } from '../limits.js';
+
+const MAX_DISPLAYED_HEADER_LENGTH = 400;
+
+/** Returns the row near the top of `source` that has the most of `headerNames`. */
+async function findHeader(source, headerNames) {
+  let header = { source, cells: [], matchCount: 0 };
+  let recordCount = 0;
+  let hiddenRowCount = 0;
+  try {
+    for await (const cells of source.readRecords({ maxRecordCount: IMPORT_LIMITS.headerSearchRowCount })) {
+      recordCount += 1;
+      // Excel consumes a leading `sep=;` line and does not show it as a row.
+      if (recordCount === 1 && source.delimiter && /^sep=/i.test(cells[0])) hiddenRowCount = 1;
+      const names = new Set(cells.map(normaliseName));
+      const matchCount = headerNames.filter((name) => names.has(normaliseName(name))).length;
+      const candidate = { source, cells, matchCount, recordCount, hiddenRowCount };
+      if (compareHeaders(candidate, header) < 0) header = candidate;
+    }
+  } catch (error) {
+    // A wrong delimiter can break the quoting. With the right one, `readRows` reports the error.
+    if (!(error instanceof CsvError)) throw error;
+  }
+  return header;
+}
+
+function compareHeaders(first, second) {
+  if (first.matchCount + second.matchCount > 0) return second.matchCount - first.matchCount;
+  return second.cells.length - first.cells.length;
+}
+
+function findCellIndexes(headerCells, headersByColumn) {
+  const names = headerCells.map(normaliseName);
+  const entries = Object.entries(headersByColumn).map(([column, headerName]) => {
+    const name = normaliseName(headerName);
+    if (names.indexOf(name) !== names.lastIndexOf(name)) {
+      throw new Error(`the header has more than one column named ${headerName}`);
+    }
+    return [column, names.indexOf(name)];
+  });
+  return Object.fromEntries(entries.filter(([, cellIndex]) => cellIndex >= 0));
+}
+
+function describeCsvError(error) {
+  if (error.code === 'CSV_QUOTE_NOT_CLOSED') return 'a quotation mark is not closed';
+  if (error.code !== 'CSV_MAX_RECORD_SIZE') return `the CSV syntax is invalid (${error.code})`;
+  return `the row exceeds the limit of ${IMPORT_LIMITS.rowBytes / MEGABYTE} MB, or a quotation mark is not closed`;
+}
+
+async function* readRows(header, onProgress) {
+  let recordCount = 0;
+  try {
+    for await (const cells of header.source.readRecords({ onProgress })) {
+      recordCount += 1;
+      if (recordCount <= header.recordCount || cells.every((cell) => cell.trim() === '')) continue;
+      const isRepeatedHeader = header.cells.every((cell, index) => cell.trim() === cells[index]?.trim());
+      if (!isRepeatedHeader) yield { rowNumber: recordCount - header.hiddenRowCount, cells };
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Error(`row ${error.records + 1 - header.hiddenRowCount}: ${describeCsvError(error)}`);
+  }
+}
+
+function checkSingleSheet(headers, requiredHeaderNames) {
+  const sheetNames = headers
+    .filter(({ source, matchCount }) => source.sheetName && matchCount > 0)
+    .filter(({ cells }) =>
+      requiredHeaderNames.every((name) => cells.map(normaliseName).includes(normaliseName(name))),
+    )
+    .map(({ source }) => source.sheetName);
+  if (sheetNames.length > 1) {
+    throw new Error(`several sheets have the columns (${sheetNames.join(', ')}); choose one with --sheet`);
+  }
+}
+
+/**
+ * Finds the table in a CSV or XLSX `file`, given the header expected for each column. `cellIndexes` has
+ * the columns that are present. Each `readRows()` call iterates anew over the non-empty rows below the
+ * header, as `{ rowNumber, cells }` with the row number that a spreadsheet shows.
+ */
+export async function openTable(file, { headersByColumn, requiredColumns }) {
+  const sources = await listRecordSources(file);
+  const headers = await Promise.all(
+    sources.map((source) => findHeader(source, Object.values(headersByColumn))),
+  );
+  checkSingleSheet(
+    headers,
+    requiredColumns.map((column) => headersByColumn[column]),
+  );
+  const [header] = headers.toSorted(compareHeaders);
+  const cellIndexes = findCellIndexes(header.cells, headersByColumn);
+  const missingColumns = requiredColumns.filter((column) => !(column in cellIndexes));
+  if (missingColumns.length > 0) {
+    const headerText = JSON.stringify(header.cells).slice(0, MAX_DISPLAYED_HEADER_LENGTH);
+    throw new Error(
+      `missing columns: ${missingColumns.map((column) => headersByColumn[column]).join(', ')}. ` +
+        `The header is ${headerText}. Map a header with --column ${missingColumns[0]}=<header>, ` +
+        `or supply a constant with --set ${missingColumns[0]}=<value>.`,
+    );
+  }
+  return {
+    cellIndexes,
+    cellCount: header.cells.length,
+    delimiter: header.source.delimiter,
+    readRows: (onProgress) => readRows(header, onProgress),
+  };
+}

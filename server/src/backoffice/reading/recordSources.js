@@ -1,0 +1,101 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream';
+
+import { parse } from 'csv-parse';
+import readWorkbook from 'read-excel-file/node';
+
+import { IMPORT_LIMITS, MEGABYTE } from '../limits.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const WORKBOOK_EXTENSIONS = ['.xlsx', '.xlsm'];
+const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf', '.zip', '.gz'];
+const EXCEL_SIGNIFICANT_DIGITS = 15;
+
+async function* readText({ filePath, byteCount, encoding }, onProgress) {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  try {
+    const fileStream = createReadStream(filePath);
+    for await (const bytes of fileStream) {
+      onProgress?.(fileStream.bytesRead / byteCount);
+      yield decoder.decode(bytes, { stream: true });
+    }
+    yield decoder.decode();
+  } catch (error) {
+    if (error.code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
+    throw new Error(
+      `${filePath} is not valid ${encoding} text; name its encoding with --encoding, such as big5, utf-16le or windows-1252`,
+    );
+  }
+}
+
+function createCsvSource(file, delimiter) {
+  const readRecords = ({ maxRecordCount, onProgress }) => {
+    const parser = parse({
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_column_count: true,
+      relax_quotes: true,
+      max_record_size: IMPORT_LIMITS.rowBytes,
+      to: maxRecordCount,
+    });
+    // An error destroys the parser, so it reaches the code that iterates over the records.
+    return pipeline(readText(file, onProgress), parser, () => {});
+  };
+  return { delimiter, readRecords };
+}
+
+function formatWorkbookCell(value) {
+  if (value instanceof Date) {
+    // A date cell has no time zone and is a fraction of days, which can fall just short of a second.
+    return new Date(Math.round(value / 1000) * 1000).toISOString().slice(0, -'.000Z'.length);
+  }
+  if (typeof value !== 'number') return String(value ?? '');
+  const hasLostDigits = Math.abs(value) >= 10 ** EXCEL_SIGNIFICANT_DIGITS;
+  return hasLostDigits ? value.toExponential() : String(Number(value.toPrecision(EXCEL_SIGNIFICANT_DIGITS)));
+}
+
+async function readWorkbookSources(filePath) {
+  const sheets = await readWorkbook(filePath).catch((error) => {
+    throw new Error(`${filePath} is damaged, password-protected or not an XLSX workbook (${error.message})`);
+  });
+  return sheets.map(({ sheet, data }) => ({
+    sheetName: sheet,
+    *readRecords({ maxRecordCount }) {
+      for (const values of data.slice(0, maxRecordCount)) yield values.map(formatWorkbookCell);
+    },
+  }));
+}
+
+async function checkFileSize(filePath, maxBytes, advice) {
+  const fileStats = await stat(filePath);
+  if (!fileStats.isFile()) throw new Error(`${filePath} is not a regular file`);
+  if (fileStats.size === 0) throw new Error(`${filePath} is empty`);
+  if (fileStats.size > maxBytes) {
+    throw new Error(`${filePath} exceeds the limit of ${maxBytes / MEGABYTE} MB; ${advice}`);
+  }
+  return fileStats.size;
+}
+
+/**
+ * Returns each way to read `filePath` as records: one per sheet of a workbook, or one per CSV delimiter.
+ * A source's `readRecords({ maxRecordCount, onProgress })` iterates over arrays of strings.
+ */
+export async function listRecordSources({ filePath, encoding = 'utf-8', sheetName }) {
+  const extension = path.extname(filePath).toLowerCase();
+  if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
+    throw new Error(`${extension} files are not supported; save ${filePath} as CSV or XLSX`);
+  }
+  if (!WORKBOOK_EXTENSIONS.includes(extension)) {
+    const byteCount = await checkFileSize(filePath, IMPORT_LIMITS.csvBytes, 'split it');
+    return DELIMITERS.map((delimiter) => createCsvSource({ filePath, byteCount, encoding }, delimiter));
+  }
+  await checkFileSize(filePath, IMPORT_LIMITS.workbookBytes, 'save it as CSV');
+  const sources = await readWorkbookSources(filePath);
+  if (sheetName === undefined) return sources;
+  const namedSource = sources.find((source) => source.sheetName === sheetName);
+  if (namedSource) return [namedSource];
+  throw new Error(`--sheet must be one of: ${sources.map((source) => source.sheetName).join(', ')}`);
+}
