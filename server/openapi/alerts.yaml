@@ -1,3 +1,27 @@
+schemas:
+  AlertId: &AlertId
+    type: string
+    pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
+    description: A UUID that the device generates
+  FundId: &FundId { type: string, minLength: 1, maxLength: 64 }
+  AlertCondition: &AlertCondition { type: string, enum: [gte, lte, pctMove] }
+  Threshold: &Threshold
+    type: string
+    maxLength: 32
+    description: >-
+      Above zero, and inclusive. For gte and lte, a unit price up to 1,000,000 with at most 4 decimal places.
+      For pctMove, the change from the previous price in either direction, up to 100 percent with at most 2.
+  PriceAlert: &PriceAlert
+    type: object
+    required: [id, fundId, condition, threshold, active, lastTriggeredDate]
+    properties:
+      id: *AlertId
+      fundId: *FundId
+      condition: *AlertCondition
+      threshold: *Threshold
+      active: { type: boolean }
+      lastTriggeredDate: { $ref: './common.yaml#/schemas/NullableDate' }
+
 paths:
   /alerts:
     get:
@@ -12,12 +36,12 @@ paths:
                 type: object
                 required: [items]
                 properties:
-                  items: { type: array, maxItems: 100, items: { $ref: '#/schemas/PriceAlert' } }
+                  items: { type: array, maxItems: 100, items: *PriceAlert }
         default: { $ref: './common.yaml#/responses/Error' }
 
   /alerts/{id}:
     parameters:
-      - { name: id, in: path, required: true, schema: { $ref: '#/schemas/AlertId' } }
+      - { name: id, in: path, required: true, schema: *AlertId }
     put:
       summary: Creates, edits, pauses or resumes a price alert
       description: >-
@@ -32,16 +56,16 @@ paths:
               type: object
               required: [fundId, condition, threshold, active]
               properties:
-                fundId: { $ref: './common.yaml#/schemas/Identifier' }
-                condition: { $ref: '#/schemas/AlertCondition' }
-                threshold: { $ref: '#/schemas/Threshold' }
+                fundId: *FundId
+                condition: *AlertCondition
+                threshold: *Threshold
                 active: { type: boolean }
       responses:
         '200':
           description: The stored alert
           content:
             application/json:
-              schema: { $ref: '#/schemas/PriceAlert' }
+              schema: *PriceAlert
         default: { $ref: './common.yaml#/responses/Error' }
     delete:
       summary: Deletes a price alert
@@ -49,26 +73,3 @@ paths:
       responses:
         '204': { description: The device has no alert with this ID }
         default: { $ref: './common.yaml#/responses/Error' }
-
-schemas:
-  AlertId:
-    type: string
-    pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
-    description: A UUID that the device generates
-  AlertCondition: { type: string, enum: [gte, lte, pctMove] }
-  Threshold:
-    type: string
-    maxLength: 32
-    description: >-
-      Above zero, and inclusive. For gte and lte, a unit price up to 1,000,000 with at most 4 decimal places.
-      For pctMove, the change from the previous price in either direction, up to 100 percent with at most 2.
-  PriceAlert:
-    type: object
-    required: [id, fundId, condition, threshold, active, lastTriggeredDate]
-    properties:
-      id: { $ref: '#/schemas/AlertId' }
-      fundId: { $ref: './common.yaml#/schemas/Identifier' }
-      condition: { $ref: '#/schemas/AlertCondition' }
-      threshold: { $ref: '#/schemas/Threshold' }
-      active: { type: boolean }
-      lastTriggeredDate: { $ref: './common.yaml#/schemas/NullableDate' }

@@ -9,5 +9,11 @@ MESSAGE_RENDERERS.seminar = {
 
 /** Enqueues a member's message whose push title and email subject are `title`. */
 export function enqueueStubMessage(database, memberId, title, options) {
-  return enqueueMessage(database, { kind: 'seminar', memberId, payload: { title }, now: new Date(), ...options });
+  return enqueueMessage(database, {
+    kind: 'seminar',
+    memberId,
+    payload: { title },
+    now: new Date(),
+    ...options,
+  });
 }

@@ -22,7 +22,11 @@ const TEXTS = {
   },
 };
 
-const PRICE_FORMAT = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'HKD', minimumFractionDigits: 4 });
+const PRICE_FORMAT = new Intl.NumberFormat('en-US', {
+  style: 'currency',
+  currency: 'HKD',
+  minimumFractionDigits: 4,
+});
 const CHANGE_FORMAT = new Intl.NumberFormat('en-US', { signDisplay: 'exceptZero', minimumFractionDigits: 2 });
 
 function formatConditionValues({ condition, threshold, nav, previousNav }) {

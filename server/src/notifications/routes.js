@@ -1,6 +1,12 @@
 import express from 'express';
 
-import { acknowledgeMessages, deleteDevice, listUndeliveredMessages, unlinkDevice, upsertDevice } from './queries.js';
+import {
+  acknowledgeMessages,
+  deleteDevice,
+  listUndeliveredMessages,
+  unlinkDevice,
+  upsertDevice,
+} from './queries.js';
 import { MESSAGE_RENDERERS } from './renderers.js';
 import { getDeviceTokenHash, requireDevice } from './requireDevice.js';
 import { incrementCounters } from '../auth/rateLimits.js';
@@ -15,7 +21,15 @@ const NEW_DEVICE_LIMIT = { name: 'newDevicesPerAddress', maxCount: 1000, window:
 
 function formatMessage({ id, kind, payload, createdAt }, { language, enabledKinds }) {
   const { title, body } = MESSAGE_RENDERERS[kind].renderMessage(payload, language);
-  return { id, kind, title, body, payload, silent: !enabledKinds.includes(kind), createdAt: createdAt.toISOString() };
+  return {
+    id,
+    kind,
+    title,
+    body,
+    payload,
+    silent: !enabledKinds.includes(kind),
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 export function createNotificationRouter(context) {
@@ -27,7 +41,12 @@ export function createNotificationRouter(context) {
 
   router.put('/devices', authenticateOptionalMember, async (request, response) => {
     const now = clock.now();
-    const device = { ...request.body, tokenHash: getDeviceTokenHash(request), memberId: request.memberId, now };
+    const device = {
+      ...request.body,
+      tokenHash: getDeviceTokenHash(request),
+      memberId: request.memberId,
+      now,
+    };
     const counter = { ...NEW_DEVICE_LIMIT, subjectHash: hashToken(request.ip) };
     await runInTransaction(pool, async (client) => {
       const isNew = await upsertDevice(client, device);
@@ -47,17 +66,24 @@ export function createNotificationRouter(context) {
   });
 
   router.get('/devices/messages', requireDevice(context), async ({ device }, response) => {
-    const messages = await listUndeliveredMessages(pool, { deviceId: device.id, limit: MESSAGE_PAGE_SIZE + 1 });
+    const messages = await listUndeliveredMessages(pool, {
+      deviceId: device.id,
+      limit: MESSAGE_PAGE_SIZE + 1,
+    });
     response.json({
       items: messages.slice(0, MESSAGE_PAGE_SIZE).map((message) => formatMessage(message, device)),
       hasMore: messages.length > MESSAGE_PAGE_SIZE,
     });
   });
 
-  router.post('/devices/messages/acknowledgements', requireDevice(context), async ({ device, body }, response) => {
-    await acknowledgeMessages(pool, { deviceId: device.id, messageIds: body.messageIds });
-    response.sendStatus(204);
-  });
+  router.post(
+    '/devices/messages/acknowledgements',
+    requireDevice(context),
+    async ({ device, body }, response) => {
+      await acknowledgeMessages(pool, { deviceId: device.id, messageIds: body.messageIds });
+      response.sendStatus(204);
+    },
+  );
 
   return router;
 }

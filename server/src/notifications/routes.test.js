@@ -31,7 +31,15 @@ describe('devices and their messages', () => {
 
     const messages = await phone.listMessages();
     assert.deepEqual(messages, [
-      { id: messages[0].id, kind: 'seminar', title: 'first', body: 'en', payload: { title: 'first' }, silent: false, createdAt },
+      {
+        id: messages[0].id,
+        kind: 'seminar',
+        title: 'first',
+        body: 'en',
+        payload: { title: 'first' },
+        silent: false,
+        createdAt,
+      },
     ]);
     assert.deepEqual(await otherDevice.listMessages(), []);
 
@@ -84,7 +92,10 @@ describe('devices and their messages', () => {
     await enqueueTitle('M1', 'push');
     await enqueueTitle('M1', 'email only', { sendPush: false, sendEmail: true });
     const messages = await device.listMessages();
-    assert.deepEqual(messages.map(({ title, silent }) => [title, silent]), [['push', true]]);
+    assert.deepEqual(
+      messages.map(({ title, silent }) => [title, silent]),
+      [['push', true]],
+    );
   });
 
   it('pages a backlog, oldest first', async () => {
