@@ -1,6 +1,9 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 
+import supertest from 'supertest';
+
 import { insertMembers } from './insertRows.js';
+import { waitUntil } from './waitUntil.js';
 import { hashPassword } from '../src/auth/passwords.js';
 
 export const REDIRECT_URI = 'hk.banyan.mpf://auth';
@@ -10,7 +13,7 @@ const HTML_ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '
 const unescapeHtml = (html) => html.replace(/&#?\w+;/g, (entity) => HTML_ENTITIES[entity]);
 
 /** Inserts a member with a unique ID, username, mobile and password, and resolves to those values. */
-export async function insertActivatedMember(pool, columnOverrides) {
+export async function insertRandomMember(pool, columnOverrides) {
   const digits = String(randomInt(50_000_000, 100_000_000));
   const id = `M${digits}`;
   const password = randomBytes(12).toString('hex');
@@ -85,4 +88,32 @@ export async function obtainGrant(server, member) {
     codeVerifier: codePage.codeVerifier,
     redirectUri: REDIRECT_URI,
   };
+}
+
+/** Requests a password link for `member` and resolves to the URL in the email. */
+export async function obtainPasswordLink(server, member) {
+  const { messages } = server.emailSender;
+  const startIndex = messages.length;
+  const requestPage = await loadPage(`${server.url}/auth/reset`);
+  await requestPage.submit({ username: member.id });
+  const { text } = await waitUntil(() =>
+    messages
+      .slice(startIndex)
+      .find((email) => email.text.includes(member.id) && email.text.includes('token=')),
+  );
+  return /http\S+/.exec(text)[0];
+}
+
+/** Follows a new password link and requests its code. Resolves to the page with the new-password form. */
+export async function openPasswordForm(server, member) {
+  const linkPage = await loadPage(await obtainPasswordLink(server, member));
+  return linkPage.submit();
+}
+
+/** Signs in as the app does. Resolves to a supertest client with the access token and a new device token. */
+export async function signInDevice(server, member) {
+  const device = supertest.agent(server.url).set('X-Device-Token', randomBytes(32).toString('hex'));
+  const grant = await obtainGrant(server, member);
+  const { body } = await device.post('/auth/session').send(grant).expect(200);
+  return device.set('Authorization', `Bearer ${body.accessToken}`);
 }

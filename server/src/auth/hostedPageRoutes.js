@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import express from 'express';
 
+import { createPasswordResetRouter } from './hosted/passwordResetRoutes.js';
 import { createSignInRouter } from './hosted/signInRoutes.js';
 
 const ASSET_DIRECTORY = path.join(import.meta.dirname, 'hosted/assets');
@@ -12,5 +13,8 @@ export function createHostedPageRouter(context) {
     redirect: false,
     setHeaders: (response) => response.set('Cache-Control', 'public, max-age=3600'),
   });
-  return express.Router().use('/auth/assets', serveAssets).use('/auth', createSignInRouter(context));
+  return express
+    .Router()
+    .use('/auth/assets', serveAssets)
+    .use(createSignInRouter(context), createPasswordResetRouter(context));
 }

@@ -1,7 +1,14 @@
 import { createHmac, randomInt } from 'node:crypto';
 
 import { formatCodeMessage } from './messages.js';
-import { assertBelowLimits, decrementCounter, getCounter, incrementCounters } from './rateLimits.js';
+import {
+  assertBelowLimits,
+  decrementCounter,
+  getAddressCounter,
+  getCounter,
+  incrementCounters,
+  resetCounter,
+} from './rateLimits.js';
 import { getExpiryTime, hashToken } from './tokens.js';
 import { runInTransaction } from '../database/pool.js';
 import { ApiError } from '../http/ApiError.js';
@@ -18,11 +25,17 @@ export const CODE_LIFETIME = { minutes: 5 };
 // The key is never stored, so a copy of the database is not enough to try the million possible codes.
 const hashCode = (code, scope) => createHmac('sha256', scope.token).update(code).digest();
 
-const getSendCounter = (scope) => getCounter('unusedCodesPerMember', scope.memberId);
+// A reset has its own counters, so that someone who knows the password cannot prevent its replacement.
+const getMemberCounter = (name, { memberId, purpose }) =>
+  getCounter(name, `${purpose === 'passwordReset' ? 'reset' : 'session'}:${memberId}`);
+
+const getSendCounter = (scope) => getMemberCounter('unusedCodesPerMember', scope);
+
+const getScopeCounter = ({ purpose, token }) => getCounter('codeFailuresPerScope', `${purpose}:${token}`);
 
 const getFailureCounters = (scope) => [
-  getCounter('codeFailuresPerScope', `${scope.purpose}:${scope.token}`),
-  getCounter('codeFailuresPerMember', scope.memberId),
+  getScopeCounter(scope),
+  getMemberCounter('codeFailuresPerMember', scope),
 ];
 
 export function maskMobile(mobile) {
@@ -73,7 +86,7 @@ export async function consumeOneTimeCode(client, scope, { otpCode, ipAddress, no
   if (rows.length === 0) return new ApiError('otpExpired');
 
   const [{ isCorrect }] = rows;
-  const counters = [...getFailureCounters(scope), getCounter('failuresPerAddress', ipAddress)];
+  const counters = [...getFailureCounters(scope), getAddressCounter('failuresPerAddress', ipAddress)];
   const [remainingEntryCount] = await incrementCounters(client, counters, {
     now,
     increment: isCorrect ? 0 : 1,
@@ -82,6 +95,7 @@ export async function consumeOneTimeCode(client, scope, { otpCode, ipAddress, no
 
   await client.query('DELETE FROM one_time_codes WHERE scope_hash = $1 AND purpose = $2', codeKey);
   if (!isCorrect) return new ApiError('otpAttemptsExceeded');
+  await resetCounter(client, getScopeCounter(scope));
   await decrementCounter(client, getSendCounter(scope));
   return null;
 }

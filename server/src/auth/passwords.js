@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 
 import { identifyMember } from './members.js';
-import { assertBelowLimits, getCounter, incrementCounters } from './rateLimits.js';
+import { assertBelowLimits, getAddressCounter, getCounter, incrementCounters } from './rateLimits.js';
 import { runInTransaction } from '../database/pool.js';
 import { ApiError } from '../http/ApiError.js';
 
@@ -25,7 +25,7 @@ export async function authenticatePassword({ pool, clock }, { username, password
   const { member, subject } = await identifyMember(pool, username);
   const counters = [
     getCounter('passwordFailuresPerMember', subject),
-    getCounter('failuresPerAddress', ipAddress),
+    getAddressCounter('failuresPerAddress', ipAddress),
   ];
   await assertBelowLimits(pool, counters, now);
   const isCorrect = await verifyPassword(member?.passwordHash, password);

@@ -1,3 +1,5 @@
+import { isIPv6 } from 'node:net';
+
 import { getExpiryTime, hashToken } from './tokens.js';
 import { ApiError } from '../http/ApiError.js';
 
@@ -9,13 +11,21 @@ export const RATE_LIMITS = {
   codeFailuresPerScope: { maxCount: 5, window: { minutes: 30 }, errorCode: 'otpAttemptsExceeded' },
   codeFailuresPerMember: { maxCount: 15, window: { hours: 1 } },
   unusedCodesPerMember: { maxCount: 10, window: { minutes: 30 } },
-  linksPerMember: { maxCount: 5, window: { hours: 1 } },
+  linksPerMember: { maxCount: 5, window: { minutes: 30 } },
   linksPerAddress: { maxCount: 100, window: { minutes: 15 } },
 };
 
 /** Identifies the counter of `subject` under the limit `name` of RATE_LIMITS. */
 export function getCounter(name, subject) {
   return { name, subjectHash: hashToken(subject), ...RATE_LIMITS[name] };
+}
+
+/** Like `getCounter`. One IPv6 subscriber holds a whole /64 network, so its addresses share a counter. */
+export function getAddressCounter(name, ipAddress) {
+  if (!isIPv6(ipAddress) || ipAddress.includes('.')) return getCounter(name, ipAddress);
+  const [head, tail = []] = ipAddress.split('::').map((part) => part.split(':').filter(Boolean));
+  const groups = [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail];
+  return getCounter(name, groups.slice(0, 4).join(':'));
 }
 
 function createLimitError({ errorCode = 'tooManyRequests' }, expiresAt, now) {

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { insertActivatedMember, obtainGrant } from '../../testing/hostedSignIn.js';
+import { insertRandomMember, obtainGrant } from '../../testing/hostedSignIn.js';
 import { startTestServer } from '../../testing/testServer.js';
 
 const server = await startTestServer({ now: '2027-03-01T02:00:00Z' });
 after(() => server.close());
-const member = await insertActivatedMember(server.pool);
+const member = await insertRandomMember(server.pool);
 
 const redeemGrant = (grant) => server.guest.post('/auth/session').send(grant);
 const postWithToken = (path, { accessToken }) =>

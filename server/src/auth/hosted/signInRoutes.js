@@ -54,7 +54,7 @@ async function submitCodeForm(context, request, response) {
   if (intent === 'resend') {
     await sendOneTimeCode(context, attempt, getPageLanguage(request));
     response.locals.view.isCodeResent = true;
-  } else if (intent !== 'changeLanguage') {
+  } else if (!intent) {
     const otpCode = getParameter(request, 'otpCode');
     const code = await completeSignInAttempt(context, attempt, { otpCode, ipAddress: request.ip });
     response.redirect(303, buildRedirectUrl(parameters, code));
@@ -63,10 +63,10 @@ async function submitCodeForm(context, request, response) {
 
 export function createSignInRouter(context) {
   return createPageRouter(context, [
-    ['get', '/authorize', showPasswordForm],
-    ['post', '/authorize', submitPasswordForm],
+    ['get', '/auth/authorize', showPasswordForm],
+    ['post', '/auth/authorize', submitPasswordForm],
     // A browser that restores a discarded tab requests the form's URL with GET.
-    ['get', '/verify', showPasswordForm],
-    ['post', '/verify', submitCodeForm],
+    ['get', '/auth/verify', showPasswordForm],
+    ['post', '/auth/verify', submitCodeForm],
   ]);
 }

@@ -1,3 +1,17 @@
+@font-face {
+  font-family: Poppins;
+  font-weight: 400;
+  font-display: swap;
+  src: url(poppins-latin-400.woff2);
+}
+
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url(poppins-latin-600.woff2);
+}
+
 :root {
   --navy: #1c467c;
   --dark-navy: #0d2847;
