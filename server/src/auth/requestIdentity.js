@@ -1,10 +1,9 @@
 import { findAccessToken } from './requireMember.js';
-import { hashToken } from './tokens.js';
+import { getDeviceTokenHash } from '../notifications/requireDevice.js';
 
-/** Returns the stored form of the X-Device-Token header, or null. */
+/** Returns the stored form of the X-Device-Token header, or null if it is absent. */
 export function findDeviceTokenHash(request) {
-  const deviceToken = request.get('X-Device-Token');
-  return deviceToken ? hashToken(deviceToken) : null;
+  return request.get('X-Device-Token') ? getDeviceTokenHash(request) : null;
 }
 
 /** Returns the CodeScope for `purpose` of a request that has passed `requireMember`. */

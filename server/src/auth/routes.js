@@ -12,12 +12,7 @@ import { deleteSession, extendSession } from './sessions.js';
 import { redeemAuthorizationCode } from './signIn.js';
 import { ApiError } from '../http/ApiError.js';
 import { getRequestLanguage } from '../http/language.js';
-
-function getDeviceTokenHash(request) {
-  const deviceTokenHash = findDeviceTokenHash(request);
-  if (!deviceTokenHash) throw new ApiError('invalidRequest');
-  return deviceTokenHash;
-}
+import { getDeviceTokenHash } from '../notifications/requireDevice.js';
 
 export function createAuthRouter(context) {
   const { pool, clock } = context;

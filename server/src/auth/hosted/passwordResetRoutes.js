@@ -28,6 +28,7 @@ async function openLink(context, request, response) {
   response.locals.view = {
     template: 'sendCode',
     hiddenFields: { token: link.token },
+    memberId: link.memberId,
     maskedMobile: link.maskedMobile,
     restartView: { template: 'requestLink', isLinkLocked: true },
   };
