@@ -1,5 +1,3 @@
-import { getBusinessDate } from '@banyan/domain/dates';
-
 import { calculateBalances, formatHoldings } from './balances.js';
 import { formatAmount } from './fixedPoint.js';
 import { buildLedger } from './ledger.js';
@@ -37,7 +35,7 @@ async function loadValuation(accounts, loadPriceSeries) {
  * `loadPriceSeries(fundId, priceVersion)` resolves to a fund's prices.
  */
 export async function loadPortfolio(database, { memberId, now }, loadPriceSeries) {
-  const rows = await readMemberAccounts(database, { memberId, businessDate: getBusinessDate(now) });
+  const rows = await readMemberAccounts(database, { memberId, now });
   if (rows.length === 0) throw new ApiError('notFound');
   const [{ name_en, name_zh, price_version: priceVersion }] = rows;
   const accounts = rows.filter((row) => row.account_no !== null).map(mapAccountRow);

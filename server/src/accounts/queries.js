@@ -1,8 +1,10 @@
+import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
+
 /**
- * Reads a member, the member's accounts with their yearly summaries and the direction that applies on
- * `businessDate`, and the version of the prices. One statement gives all of them one snapshot.
+ * Reads a member, the member's accounts with their yearly summaries and the direction that applies at
+ * `now`, and the version of the prices. One statement gives all of them one snapshot.
  */
-export async function readMemberAccounts(database, { memberId, businessDate }) {
+export async function readMemberAccounts(database, { memberId, now }) {
   const { rows } = await database.query({
     name: 'readMemberAccounts',
     text: `
@@ -20,12 +22,14 @@ export async function readMemberAccounts(database, { memberId, businessDate }) {
             json_build_object('fundId', fund_id, 'percent', trim_scale(percent)::text)
             ORDER BY percent DESC, fund_id
           ) AS items
-        FROM directions WHERE account_no = accounts.account_no AND effective_date <= $2 AND percent > 0
+        FROM directions
+        WHERE account_no = accounts.account_no AND percent > 0
+          AND effective_date <= ($2::timestamptz AT TIME ZONE $3)::date
         GROUP BY effective_date ORDER BY effective_date DESC LIMIT 1
       ) AS direction ON true
       WHERE members.id = $1
       ORDER BY account_no`,
-    values: [memberId, businessDate],
+    values: [memberId, now, BUSINESS_TIME_ZONE],
   });
   return rows;
 }

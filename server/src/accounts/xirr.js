@@ -10,36 +10,40 @@ const MAX_LOG_RATE = 20_000;
 const TOLERANCE = 1e-10;
 const MAX_ITERATION_COUNT = 200;
 
-/** Returns one non-zero net flow per day, in ascending order. */
+/** Returns the non-zero net `amounts` of each day, and their ascending `times` in years. */
 function netFlowsByDay(flows) {
-  const netFlows = [];
-  let netFlow;
-  for (const { day, amount } of flows.toSorted((left, right) => left.day - right.day)) {
-    if (netFlow?.day === day) {
-      netFlow.amount += amount;
-    } else {
-      netFlow = { day, amount };
-      netFlows.push(netFlow);
+  const sortedFlows = flows.toSorted((left, right) => left.day - right.day);
+  const times = [];
+  const amounts = [];
+  let netAmount = 0;
+  for (let index = 0; index < sortedFlows.length; index += 1) {
+    const { day, amount } = sortedFlows[index];
+    netAmount += amount;
+    const isLastOfDay = index === sortedFlows.length - 1 || sortedFlows[index + 1].day !== day;
+    if (isLastOfDay && netAmount !== 0) {
+      times.push(day / DAYS_PER_YEAR);
+      amounts.push(netAmount);
+      netAmount = 0;
     }
   }
-  return netFlows.filter((flow) => flow.amount !== 0);
+  return { times, amounts };
 }
 
 /**
  * Evaluates ln(present value of receipts / present value of payments) and its slope. It has the same roots
  * as the net present value but is almost linear, so Newton's method needs few steps.
  */
-function evaluateResidual(flows, logRate) {
-  // Discounting to this day keeps every exponent at or below zero.
-  const referenceDay = flows.at(logRate < 0 ? -1 : 0).day;
+function evaluateResidual({ times, amounts }, logRate) {
+  // Discounting to this time keeps every exponent at or below zero.
+  const referenceTime = times.at(logRate < 0 ? -1 : 0);
   let receipts = 0;
   let payments = 0;
   let receiptSlope = 0;
   let paymentSlope = 0;
-  for (const { day, amount } of flows) {
-    const years = (referenceDay - day) / DAYS_PER_YEAR;
-    const presentValue = amount * Math.exp(logRate * years);
-    if (amount > 0) {
+  for (let index = 0; index < times.length; index += 1) {
+    const years = referenceTime - times[index];
+    const presentValue = amounts[index] * Math.exp(logRate * years);
+    if (presentValue > 0) {
       receipts += presentValue;
       receiptSlope += presentValue * years;
     } else {
@@ -94,7 +98,8 @@ function refineRoot(flows, { inner, outer }) {
  */
 export function solveLogRate(flows) {
   const netFlows = netFlowsByDay(flows);
-  if (!netFlows.some((flow) => flow.amount > 0) || !netFlows.some((flow) => flow.amount < 0)) return null;
+  const { amounts } = netFlows;
+  if (amounts.every((amount) => amount > 0) || amounts.every((amount) => amount < 0)) return null;
   const origin = evaluateResidual(netFlows, 0);
   if (origin.residual === 0) return 0;
   const bracket = findBracket(netFlows, origin);
