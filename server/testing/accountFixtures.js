@@ -1,4 +1,5 @@
 import { insertMembers, insertRows } from './insertRows.js';
+import { startTestServer } from './testServer.js';
 
 export const MEMBER_ID = 'M1';
 export const OTHER_MEMBER_ID = 'M2';
@@ -64,4 +65,22 @@ export async function replaceAccountData(
   for (const [tableName, rows] of Object.entries(rowsByTable)) {
     if (rows.length > 0) await insertRows(pool, tableName, rows);
   }
+}
+
+/** As `startTestServer`, with the reference data and `member`, a client that is signed in as MEMBER_ID. */
+export async function startAccountServer(options) {
+  const server = await startTestServer(options);
+  await insertAccountReferenceData(server.pool);
+  const member = await server.signIn(MEMBER_ID);
+  const replaceData = (data) => replaceAccountData(server.pool, data);
+  return {
+    ...server,
+    member,
+    replaceData,
+    /** Replaces the data and resolves to the body of `GET /account`. */
+    async loadOverview(data) {
+      await replaceData(data);
+      return (await member.get('/account').expect(200)).body;
+    },
+  };
 }
