@@ -9,7 +9,9 @@ import { SMTPServer } from 'smtp-server';
 export async function startSmsGateway(respond = (response) => response.writeHead(202).end()) {
   const messages = [];
   const server = createServer(async (request, response) => {
-    messages.push({ ...(await json(request)), authorization: request.headers.authorization });
+    // A client that times out can abort before its body has arrived.
+    const message = await json(request).catch(() => null);
+    messages.push({ ...message, authorization: request.headers.authorization });
     respond(response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -76,6 +76,7 @@ export async function setPassword({ pool, clock }, link, { password, otpCode, ip
     for (const tableName of REVOKED_TABLES) {
       await client.query(`DELETE FROM ${tableName} WHERE member_id = $1`, [memberId]);
     }
+    await client.query('UPDATE devices SET member_id = NULL WHERE member_id = $1', [memberId]);
     await enqueueEmailJob(client, 'sendPasswordChangedEmail', { memberId, language });
   });
   await resetCounter(pool, getCounter('passwordFailuresPerMember', memberId));

@@ -78,6 +78,13 @@ test("a reset revokes the member's sessions, credentials, codes, attempts and li
   await otherDevice.post('/auth/refresh').expect(200);
 });
 
+test("a reset unlinks the member's devices from push messages", async () => {
+  await server.pool.query(`INSERT INTO devices (token_hash, member_id) VALUES ('hash', $1)`, [member.id]);
+  await submitNewPassword(await openPasswordForm(server, member));
+  const { rows } = await server.pool.query(`SELECT member_id FROM devices WHERE token_hash = 'hash'`);
+  assert.deepEqual(rows, [{ member_id: null }]);
+});
+
 test('known and unknown members get the same response', async () => {
   const requestPage = await loadPage(`${server.url}/auth/reset`);
   for (const username of [member.username, 'unknown']) {

@@ -10,7 +10,6 @@ import { findDeviceTokenHash, getSessionScope } from './requestIdentity.js';
 import { findAccessToken, getAccessTokenHash, requireMember } from './requireMember.js';
 import { deleteSession, extendSession } from './sessions.js';
 import { redeemAuthorizationCode } from './signIn.js';
-import { ApiError } from '../http/ApiError.js';
 import { getRequestLanguage } from '../http/language.js';
 import { getDeviceTokenHash } from '../notifications/requireDevice.js';
 
