@@ -1,3 +1,10 @@
+import {
+  CONTRIBUTION_SOURCES,
+  SWITCH_KINDS,
+  TRANSACTION_KINDS,
+  TRANSACTION_SIGNS,
+} from '@banyan/domain/transactionKinds';
+
 import { FUND_SCHEME_CHECK } from './accounts.js';
 import { AMOUNT_MISMATCH_SQL, selectDealingPrices } from './dealingPrices.js';
 import {
@@ -10,17 +17,7 @@ import {
 } from '../../backoffice/columns/index.js';
 import { defineImporter } from '../../backoffice/defineImporter.js';
 
-const UNIT_ADDING_KINDS = ['contribution', 'transferIn', 'switchIn', 'rebate'];
-const UNIT_REMOVING_KINDS = ['withdrawal', 'transferOut', 'forfeiture', 'switchOut', 'fee'];
-const CONTRIBUTION_SOURCES = [
-  'employerMandatory',
-  'employeeMandatory',
-  'employerVoluntary',
-  'employeeVoluntary',
-  'formerEmployment',
-  'taxDeductibleVoluntary',
-];
-
+const UNIT_ADDING_KINDS = TRANSACTION_KINDS.filter((kind) => TRANSACTION_SIGNS[kind] > 0);
 const SIGN_SQL = `CASE WHEN kind = ANY ('{${UNIT_ADDING_KINDS}}') THEN 1 ELSE -1 END`;
 const LEDGER_COLUMNS = 'account_no, contribution_source, fund_id, date, kind, amount, units';
 
@@ -65,7 +62,7 @@ const PRICE_CHECK = `
                 units, nav, round(units * nav, 2))
   FROM staged_rows JOIN dealing_prices USING (fund_id, date) WHERE ${AMOUNT_MISMATCH_SQL}`;
 
-const IS_SWITCH_SQL = `kind IN ('switchIn', 'switchOut')`;
+const IS_SWITCH_SQL = `kind = ANY ('{${SWITCH_KINDS}}')`;
 
 const SWITCH_NET_CHECK = `
   WITH failures AS (
@@ -107,7 +104,7 @@ export const transactionImporter = defineImporter({
     id: defineIdentifier(),
     account_no: defineIdentifier(),
     date: defineDate(),
-    kind: defineEnum([...UNIT_ADDING_KINDS, ...UNIT_REMOVING_KINDS]),
+    kind: defineEnum(TRANSACTION_KINDS),
     contribution_source: defineEnum(CONTRIBUTION_SOURCES),
     fund_id: defineIdentifier(),
     amount: defineDecimal({ scale: 2, max: 999_999_999_999 }),

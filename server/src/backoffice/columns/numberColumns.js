@@ -5,7 +5,7 @@ import { CellError } from '../importErrors.js';
 
 const PLAIN_DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 const AMBIGUOUS_MARK_PATTERN = /^[^\d.,]*[1-9]\d{0,2}[.,]\d{3}\D*$/;
-const SCIENTIFIC_PATTERN = /^\d(\.\d+)?e([+-]?)\d\d?$/i;
+const SCIENTIFIC_PATTERN = /^\d(?:\.(?<fraction>\d+))?e(?<exponent>[+-]?\d\d?)$/i;
 const PERCENT_SIGN_PATTERN = /[%％]$/;
 const MAX_NUMBER_LENGTH = 60;
 // Digits beyond these are binary floating-point error, as in 288.05999999999995.
@@ -23,7 +23,9 @@ function parseWithMark(text, decimalMark) {
   if (text.length > MAX_NUMBER_LENGTH) return null;
   const pointText = decimalMark === ',' ? text.replace(/[.,]/g, (mark) => (mark === ',' ? '.' : ',')) : text;
   if (PLAIN_DECIMAL_PATTERN.test(pointText)) return pointText;
-  if (SCIENTIFIC_PATTERN.exec(pointText)?.[2] === '-') return Big(pointText).toFixed();
+  const { fraction = '', exponent } = SCIENTIFIC_PATTERN.exec(pointText)?.groups ?? {};
+  // Excel writes 1234567 in a narrow column as 1.23E+06, so the mantissa must have every integer digit.
+  if (exponent) return Number(exponent) <= fraction.length ? Big(pointText).toFixed() : null;
   return parseDecimal(
     pointText
       .replace(/^\((.*)\)$/, '-$1')

@@ -59,6 +59,19 @@ function createProblem(error, field, { rowNumber, cells }) {
   return { rowNumber, column: field?.column ?? error.column, value, message: error.message };
 }
 
+/** Detects cells shifted by an unquoted delimiter. Empty extra cells that the first row also has are padding. */
+function findOverflowProblem({ rowNumber, cells }, { cellCount, delimiter }, { firstRowCellCount }) {
+  if (cells.length <= cellCount) return undefined;
+  const extraCells = cells.slice(cellCount);
+  if (cells.length <= firstRowCellCount && extraCells.every((cell) => cell === '')) return undefined;
+  return {
+    rowNumber,
+    column: String(cellCount + 1),
+    value: extraCells.join(delimiter),
+    message: `is beyond the header's ${cellCount} columns; quote any value that contains ${JSON.stringify(delimiter)}`,
+  };
+}
+
 function parseRow(record, { table, fields, format }) {
   const row = { rowNumber: record.rowNumber, values: {}, problems: [] };
   for (const field of fields) {
@@ -68,18 +81,8 @@ function parseRow(record, { table, fields, format }) {
       row.problems.push(createProblem(error, field, record));
     }
   }
-  const lastCellIndex = record.cells.findLastIndex((cell) => cell !== '');
-  if (table.delimiter && lastCellIndex >= table.cellCount) {
-    row.problems = [
-      {
-        rowNumber: record.rowNumber,
-        column: String(lastCellIndex + 1),
-        value: record.cells[lastCellIndex],
-        message: `is beyond the header's ${table.cellCount} columns; quote any value that contains ${JSON.stringify(table.delimiter)}`,
-      },
-    ];
-  }
-  return row;
+  const overflowProblem = table.delimiter && findOverflowProblem(record, table, format);
+  return overflowProblem ? { ...row, problems: [overflowProblem] } : row;
 }
 
 /**
@@ -110,6 +113,7 @@ export async function openImportFile(importer, options, { config, now }) {
 
   async function* readRows() {
     for await (const record of table.readRows(options.onProgress)) {
+      format.firstRowCellCount ??= record.cells.length;
       // Detected on first need, because a file of ISO dates would be scanned to its end for nothing.
       const field = !format.dateOrder && findOrderDependentField(dateFields, record.cells);
       if (field) {

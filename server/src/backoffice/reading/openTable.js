@@ -2,6 +2,7 @@ import { CsvError } from 'csv-parse';
 
 import { normaliseName } from './normaliseName.js';
 import { listRecordSources } from './recordSources.js';
+import { redactPasswordHashes } from '../importErrors.js';
 import { IMPORT_LIMITS, MEGABYTE } from '../limits.js';
 
 const MAX_DISPLAYED_HEADER_LENGTH = 400;
@@ -96,7 +97,10 @@ export async function openTable(file, { headersByColumn, requiredColumns }) {
   const cellIndexes = findCellIndexes(header.cells, headersByColumn);
   const missingColumns = requiredColumns.filter((column) => !(column in cellIndexes));
   if (missingColumns.length > 0) {
-    const headerText = JSON.stringify(header.cells).slice(0, MAX_DISPLAYED_HEADER_LENGTH);
+    const headerText = redactPasswordHashes(JSON.stringify(header.cells)).slice(
+      0,
+      MAX_DISPLAYED_HEADER_LENGTH,
+    );
     throw new Error(
       `missing columns: ${missingColumns.map((column) => headersByColumn[column]).join(', ')}. ` +
         `The header is ${headerText}. Map a header with --column ${missingColumns[0]}=<header>, ` +
