@@ -27,7 +27,8 @@
  *   the values to store, or throws `new CellError(message, column)`. `directory` holds the imported file.
  *   An absent optional column is undefined. It is not called under `--delete`.
  * @param {Function} [definition.prepareRows] `async (client, run)` takes locks or edits `staged_rows`, which
- *   at that point has every valid row of the file (under `--delete`, the keys).
+ *   at that point has every valid row of the file (under `--delete`, the keys). Where it removes rows,
+ *   it returns `{ skippedCount, skipReason }` for the summary.
  * @param {Array<string|Function>} [definition.checks] Queries, or functions from `run` to a pg query config.
  *   They run before any write, also under `--delete`, and select four values per problem: row number, column
  *   name, value, and a message that continues the value ("is below the 12 seats taken").

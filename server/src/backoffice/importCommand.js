@@ -48,8 +48,9 @@ function formatSummary(summary, { type, isDryRun, isDelete }) {
   const changes = isDelete
     ? `${summary.deletedCount} deleted, ${summary.unchangedCount} not found`
     : `${summary.insertedCount} inserted, ${summary.correctedCount} corrected, ${summary.unchangedCount} unchanged`;
+  const skippedText = summary.skippedCount ? `, ${summary.skippedCount} skipped (${summary.skipReason})` : '';
   const rowsText = `${summary.rowCount} ${summary.rowCount === 1 ? 'row' : 'rows'}`;
-  return `${type}: ${rowsText} read, ${changes}.${isDryRun ? ' Dry run: nothing was written.' : ''}`;
+  return `${type}: ${rowsText} read, ${changes}${skippedText}.${isDryRun ? ' Dry run: nothing was written.' : ''}`;
 }
 
 async function importFile(context, type, file, flags) {

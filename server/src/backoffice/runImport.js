@@ -32,16 +32,18 @@ async function planChanges(client, importer, rows, run) {
   const duplicateProblems = run.isDelete ? [] : await findDuplicateRows(client, importer);
   await rejectRows(client, duplicateProblems);
   if (!run.isDelete) await copyKeptValues(client, importer, run.presentColumns);
-  await importer.prepareRows?.(client, run);
+  const { skippedCount, skipReason } = (await importer.prepareRows?.(client, run)) ?? {};
   const { changedRowCount, ...counts } = await compareRows(client, importer, run.isDelete);
   const problems = [...cellProblems, ...duplicateProblems, ...(await checkRows(client, importer, run))];
   if (problems.length > 0) throw new ImportError(problems);
-  return { rowCount, ...counts, unchangedCount: rowCount - changedRowCount };
+  const unchangedCount = rowCount - changedRowCount - (skippedCount ?? 0);
+  return { rowCount, ...counts, unchangedCount, ...(skippedCount > 0 && { skippedCount, skipReason }) };
 }
 
 /**
  * Imports one file in one transaction. Rejects with an `ImportError` that lists the bad rows, or resolves to
- * `{ rowCount, insertedCount, correctedCount, deletedCount, unchangedCount }`.
+ * `{ rowCount, insertedCount, correctedCount, deletedCount, unchangedCount }`, with `skippedCount` and
+ * `skipReason` where the importer skipped rows.
  *
  * @param {{ config: object, pool: object, clock: object }} context
  * @param {object} options
@@ -64,7 +66,8 @@ export async function runImport({ config, pool, clock }, options) {
   return runInTransaction(pool, async (client) => {
     await client.query(BEGIN_IMPORT_SQL);
     const summary = await planChanges(client, importer, rows, run);
-    if (options.isDryRun || summary.unchangedCount === summary.rowCount) return summary;
+    const changeCount = summary.insertedCount + summary.correctedCount + summary.deletedCount;
+    if (options.isDryRun || changeCount === 0) return summary;
     await auditRows(client, importer, { ...run, fileName: path.basename(options.filePath) });
     await applyRows(client, importer, summary);
     await importer.afterApply?.(client, run);

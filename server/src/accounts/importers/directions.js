@@ -39,14 +39,19 @@ const SAME_KEY_SQL =
 async function prepareRows(client, { isDelete, presentColumns }) {
   // A switch that completed during the import would otherwise mix its rows with the file's.
   await client.query('LOCK TABLE directions IN SHARE ROW EXCLUSIVE MODE');
-  if (isDelete) return;
-  await client.query(`
+  if (isDelete) return undefined;
+  if (!presentColumns.includes('strategy')) {
+    // The strategy belongs to the whole direction, so a fund that is new to it takes the stored one too.
+    await client.query(`
+      UPDATE staged_rows staged SET strategy = stored.strategy
+      FROM directions stored WHERE ${SAME_KEY_SQL} AND stored.strategy <> staged.strategy`);
+  }
+  const { rowCount } = await client.query(`
     DELETE FROM staged_rows staged USING directions stored WHERE ${SAME_KEY_SQL} AND stored.switch_ref IS NOT NULL`);
-  if (presentColumns.includes('strategy')) return;
-  // The strategy belongs to the whole direction, so a fund that is new to it takes the stored one too.
-  await client.query(`
-    UPDATE staged_rows staged SET strategy = stored.strategy
-    FROM directions stored WHERE ${SAME_KEY_SQL} AND stored.strategy <> staged.strategy`);
+  return {
+    skippedCount: rowCount,
+    skipReason: 'a completed switch set the direction of that account and date',
+  };
 }
 
 export const directionImporter = defineImporter({

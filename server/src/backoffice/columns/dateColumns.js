@@ -40,6 +40,7 @@ function matchGroups(patterns, text) {
 
 /** Returns `dmy`, `mdy` or `ambiguous` where the reading of `text` depends on the date order. */
 export function getDateOrderEvidence(text) {
+  if (/^\d{4}/.test(text)) return undefined;
   const groups = ORDER_DEPENDENT_PATTERN.exec(text.normalize('NFKC'))?.groups;
   if (!groups) return undefined;
   const [first, second] = [Number(groups.first), Number(groups.second)];

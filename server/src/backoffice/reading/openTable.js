@@ -10,16 +10,15 @@ const MAX_DISPLAYED_HEADER_LENGTH = 400;
 /** Returns the row near the top of `source` that has the most of `headerNames`. */
 async function findHeader(source, headerNames) {
   let header = { source, cells: [], matchCount: 0 };
-  let recordCount = 0;
-  let hiddenRowCount = 0;
+  let rowNumber = 0;
   try {
-    for await (const cells of source.readRecords({ maxRecordCount: IMPORT_LIMITS.headerSearchRowCount })) {
-      recordCount += 1;
+    for await (const record of source.readLeadingRecords(IMPORT_LIMITS.headerSearchRowCount)) {
       // Excel consumes a leading `sep=;` line and does not show it as a row.
-      if (recordCount === 1 && source.delimiter && /^sep=/i.test(cells[0])) hiddenRowCount = 1;
-      const names = new Set(cells.map(normaliseName));
+      if (rowNumber === 0 && source.delimiter && /^sep=/i.test(record.cells[0])) continue;
+      rowNumber += 1;
+      const names = new Set(record.cells.map(normaliseName));
       const matchCount = headerNames.filter((name) => names.has(normaliseName(name))).length;
-      const candidate = { source, cells, matchCount, recordCount, hiddenRowCount };
+      const candidate = { ...record, source, matchCount, rowNumber };
       if (compareHeaders(candidate, header) < 0) header = candidate;
     }
   } catch (error) {
@@ -53,17 +52,17 @@ function describeCsvError(error) {
 }
 
 async function* readRows(header, onProgress) {
-  let recordCount = 0;
+  let { rowNumber } = header;
   try {
-    for await (const cells of header.source.readRecords({ onProgress })) {
-      recordCount += 1;
-      if (recordCount <= header.recordCount || cells.every((cell) => cell.trim() === '')) continue;
+    for await (const cells of header.readFollowingRecords(onProgress)) {
+      rowNumber += 1;
+      if (cells.every((cell) => cell.trim() === '')) continue;
       const isRepeatedHeader = header.cells.every((cell, index) => cell.trim() === cells[index]?.trim());
-      if (!isRepeatedHeader) yield { rowNumber: recordCount - header.hiddenRowCount, cells };
+      if (!isRepeatedHeader) yield { rowNumber, cells };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Error(`row ${error.records + 1 - header.hiddenRowCount}: ${describeCsvError(error)}`);
+    throw new Error(`row ${header.rowNumber + error.records + 1}: ${describeCsvError(error)}`);
   }
 }
 

@@ -31,7 +31,7 @@ async function* readText({ filePath, byteCount, encoding }, onProgress) {
 }
 
 function createCsvSource(file, delimiter) {
-  const readRecords = ({ maxRecordCount, onProgress }) => {
+  const parseRecords = (rangeOptions, onProgress) => {
     const parser = parse({
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
@@ -39,12 +39,22 @@ function createCsvSource(file, delimiter) {
       relax_column_count: true,
       relax_quotes: true,
       max_record_size: IMPORT_LIMITS.rowBytes,
-      to: maxRecordCount,
+      ...rangeOptions,
     });
     // An error destroys the parser, so it reaches the code that iterates over the records.
     return pipeline(readText(file, onProgress), parser, () => {});
   };
-  return { delimiter, readRecords };
+  return {
+    delimiter,
+    async *readLeadingRecords(recordCount) {
+      for await (const { record, info } of parseRecords({ to: recordCount, info: true })) {
+        // csv-parse builds an Error for each record whose length differs from the first one's, so parsing
+        // from a title row would be several times slower.
+        const readFollowingRecords = (onProgress) => parseRecords({ from_line: info.lines + 1 }, onProgress);
+        yield { cells: record, readFollowingRecords };
+      }
+    },
+  };
 }
 
 function formatWorkbookCell(value) {
@@ -61,12 +71,17 @@ async function readWorkbookSources(filePath) {
   const sheets = await readWorkbook(filePath).catch((error) => {
     throw new Error(`${filePath} is damaged, password-protected or not an XLSX workbook (${error.message})`);
   });
-  return sheets.map(({ sheet, data }) => ({
-    sheetName: sheet,
-    *readRecords({ maxRecordCount }) {
-      for (const values of data.slice(0, maxRecordCount)) yield values.map(formatWorkbookCell);
-    },
-  }));
+  return sheets.map(({ sheet, data }) => {
+    function* readRecords(startIndex) {
+      for (const values of data.slice(startIndex)) yield values.map(formatWorkbookCell);
+    }
+    const readLeadingRecords = (recordCount) =>
+      data.slice(0, recordCount).map((values, index) => ({
+        cells: values.map(formatWorkbookCell),
+        readFollowingRecords: () => readRecords(index + 1),
+      }));
+    return { sheetName: sheet, readLeadingRecords };
+  });
 }
 
 async function checkFileSize(filePath, maxBytes, advice) {
@@ -81,7 +96,8 @@ async function checkFileSize(filePath, maxBytes, advice) {
 
 /**
  * Returns each way to read `filePath` as records: one per sheet of a workbook, or one per CSV delimiter.
- * A source's `readRecords({ maxRecordCount, onProgress })` iterates over arrays of strings.
+ * A source's `readLeadingRecords(recordCount)` iterates over the candidates for the header, as
+ * `{ cells, readFollowingRecords(onProgress) }`. A record is an array of strings.
  */
 export async function listRecordSources({ filePath, encoding = 'utf-8', sheetName }) {
   const extension = path.extname(filePath).toLowerCase();
