@@ -74,7 +74,12 @@ async function importFile(context, type, file, flags) {
   const onProgress = (fraction) =>
     progressBar.update(fraction, { phase: fraction < 1 ? 'reading' : 'checking and applying' });
   progressBar.start(1, 0, { phase: 'waiting for other imports' });
-  const summary = await runImport(context, { ...options, onProgress }).finally(() => progressBar.stop());
+  const warnings = [];
+  const onWarning = (warning) => warnings.push(warning);
+  const summary = await runImport(context, { ...options, onProgress, onWarning }).finally(() => {
+    progressBar.stop();
+    for (const warning of warnings) console.warn(`warning: ${warning}`);
+  });
   console.log(formatSummary(summary, options));
 }
 

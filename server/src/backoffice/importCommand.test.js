@@ -46,6 +46,13 @@ test('prints the row, column and value of each problem and exits with 1', async 
   ]);
 });
 
+test('warns where an ignored header may be a misspelt optional column', async () => {
+  const filePath = await writeImportFile(context, 'id,name_en,Chinese name\nS9,Scheme,計劃\n');
+  const { exitCode, stderr } = await runImportCommand('schemes', filePath);
+  assert.equal(exitCode, 0);
+  assert.match(stderr, /^warning: .*"Chinese name".*name_zh.*--column/);
+});
+
 test('names the columns of the type when an option has an unknown one', async () => {
   const { stderr } = await runImportCommand('prices', 'prices.csv', '--set', 'fund=F1');
   assert.match(stderr, /prices has no column fund; its columns are fund_id, date, nav/);

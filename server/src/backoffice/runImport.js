@@ -57,11 +57,13 @@ async function planChanges(client, importer, rows, run) {
  * @param {object} [options.columnHeaders] Column name to the header that the file gives it.
  * @param {object} [options.constants] Column name to the text that every row takes.
  * @param {Function} [options.onProgress] Receives the fraction of a CSV file that has been read.
+ * @param {Function} [options.onWarning] Receives a message about headers that were ignored.
  */
 export async function runImport({ config, pool, clock }, options) {
   const importer = findImporter(options.type);
   const now = clock.now();
-  const { presentColumns, rows } = await openImportFile(importer, options, { config, now });
+  const { presentColumns, warning, rows } = await openImportFile(importer, options, { config, now });
+  if (warning) options.onWarning?.(warning);
   const run = { config, now, presentColumns, isDelete: Boolean(options.isDelete) };
   return runInTransaction(pool, async (client) => {
     await client.query(BEGIN_IMPORT_SQL);

@@ -85,8 +85,18 @@ function parseRow(record, { table, fields, format }) {
   return overflowProblem ? { ...row, problems: [overflowProblem] } : row;
 }
 
+/** Returns a warning where an ignored header may be a misspelt optional column. */
+function describeUnmatchedHeaders({ columns }, { ignoredHeaders }, presentColumns) {
+  const absentColumns = Object.keys(columns).filter((column) => !presentColumns.includes(column));
+  if (absentColumns.length === 0 || ignoredHeaders.length === 0) return undefined;
+  return (
+    `ignored the headers ${JSON.stringify(ignoredHeaders)}; ` +
+    `if one holds ${absentColumns.join(' or ')}, map it with --column`
+  );
+}
+
 /**
- * Opens a file for `importer`. Returns the `presentColumns`, and `rows`, an async iterable of
+ * Opens a file for `importer`. Returns the `presentColumns`, any `warning`, and `rows`, an async iterable of
  * `{ rowNumber, values, problems }` in which `values` are parsed and transformed.
  */
 export async function openImportFile(importer, options, { config, now }) {
@@ -130,5 +140,7 @@ export async function openImportFile(importer, options, { config, now }) {
     }
   }
 
-  return { presentColumns: fields.map((field) => field.column), rows: readRows() };
+  const presentColumns = fields.map((field) => field.column);
+  const warning = options.isDelete ? undefined : describeUnmatchedHeaders(importer, table, presentColumns);
+  return { presentColumns, warning, rows: readRows() };
 }

@@ -106,8 +106,10 @@ export async function openTable(file, { headersByColumn, requiredColumns }) {
         `or supply a constant with --set ${missingColumns[0]}=<value>.`,
     );
   }
+  const usedIndexes = Object.values(cellIndexes);
   return {
     cellIndexes,
+    ignoredHeaders: header.cells.filter((cell, index) => cell.trim() !== '' && !usedIndexes.includes(index)),
     cellCount: header.cells.length,
     delimiter: header.source.delimiter,
     readRows: (onProgress) => readRows(header, onProgress),

@@ -51,11 +51,13 @@ function selectZeroPaddedIds(tableName, column) {
 
 const LOST_ZEROS_MESSAGE = `'is the stored "' || padded_id || '" without its leading zeros; export the column as Text'`;
 
+// The uncorrelated EXISTS skips the scan of the stored table where no staged key is a number.
 function createLostZerosCheck({ tableName, keyColumns: [column] }) {
   return `SELECT row_number, '${column}', "${column}", ${LOST_ZEROS_MESSAGE}
           FROM staged_rows staged
           JOIN (${selectZeroPaddedIds(tableName, column)}) padded ON unpadded_id = "${column}"::text
-          WHERE NOT EXISTS (SELECT FROM previous_rows WHERE "${column}" = staged."${column}")`;
+          WHERE EXISTS (SELECT FROM staged_rows WHERE "${column}"::text ~ '^[1-9][0-9]*$')
+            AND NOT EXISTS (SELECT FROM previous_rows WHERE "${column}" = staged."${column}")`;
 }
 
 function createParentCheck({ childColumn, parentTable, parentColumn }) {
