@@ -1,0 +1,142 @@
+paths:
+  /funds:
+    get:
+      summary: Lists every fund with its latest price, and the schemes
+      responses:
+        '200':
+          description: The funds, sorted by scheme and English name
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, schemes]
+                properties:
+                  items: { type: array, items: { $ref: '#/schemas/Fund' } }
+                  schemes: { type: array, items: { $ref: '#/schemas/Scheme' } }
+        '304': { $ref: '#/responses/NotModified' }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  /funds/{id}:
+    get:
+      summary: Gets a fund with its objective and performance
+      parameters:
+        - &FundId { name: id, in: path, required: true, schema: { type: string, maxLength: 64 } }
+      responses:
+        '200':
+          description: The fund
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/FundDetail' }
+        '304': { $ref: '#/responses/NotModified' }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  /funds/{id}/prices:
+    get:
+      summary: Lists a fund's published prices
+      parameters:
+        - *FundId
+        - name: range
+          in: query
+          required: true
+          description: The period, which ends on the fund's latest price date
+          schema: { type: string, enum: [1M, 6M, 1Y, 5Y, Max] }
+      responses:
+        '200':
+          description: Every price of the range, sorted by date, ascending
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/schemas/FundPrice' } }
+        '304': { $ref: '#/responses/NotModified' }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+responses:
+  NotModified:
+    description: If-None-Match equals the current ETag
+
+schemas:
+  Scheme:
+    type: object
+    required: [id, name_en, name_zh]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Identifier' }
+      name_en: { type: string }
+      name_zh: { type: string, nullable: true }
+
+  Fund:
+    type: object
+    required:
+      - id
+      - schemeId
+      - name_en
+      - name_zh
+      - riskClass
+      - fundType
+      - currency
+      - nav
+      - navDate
+      - dailyChangePercent
+      - factsheetUrl
+      - factsheetDate
+    properties:
+      id: { $ref: './common.yaml#/schemas/Identifier' }
+      schemeId: { $ref: './common.yaml#/schemas/Identifier' }
+      name_en: { type: string }
+      name_zh: { type: string, nullable: true }
+      riskClass: { type: integer, nullable: true, minimum: 1, maximum: 7, description: Null if not yet rated }
+      fundType:
+        type: string
+        nullable: true
+        enum: [equity, bond, mixedAssets, guaranteed, moneyMarket, mpfConservative, null]
+      currency: { type: string, enum: [HKD] }
+      nav: { type: string, nullable: true, pattern: '^\d+\.\d{4}$', description: The latest price }
+      navDate: { $ref: './common.yaml#/schemas/NullableDate' }
+      dailyChangePercent: { $ref: './common.yaml#/schemas/NullablePercent' }
+      factsheetUrl: { type: string, nullable: true, format: uri }
+      factsheetDate: { $ref: './common.yaml#/schemas/NullableDate' }
+
+  FundDetail:
+    allOf:
+      - $ref: '#/schemas/Fund'
+      - type: object
+        required: [objective_en, objective_zh, launchDate, calendarYearReturns, trailingReturns]
+        properties:
+          objective_en: { type: string, nullable: true }
+          objective_zh: { type: string, nullable: true }
+          launchDate: { $ref: './common.yaml#/schemas/NullableDate' }
+          calendarYearReturns:
+            description: Every complete year, ascending
+            type: array
+            items: { $ref: '#/schemas/CalendarYearReturn' }
+          trailingReturns:
+            description: A period that starts before launchDate, the first price date, is omitted
+            type: array
+            maxItems: 6
+            items: { $ref: '#/schemas/TrailingReturn' }
+
+  CalendarYearReturn:
+    type: object
+    required: [year, rateOfReturn]
+    properties:
+      year: { type: integer }
+      rateOfReturn: { $ref: './common.yaml#/schemas/Percent' }
+
+  TrailingReturn:
+    type: object
+    required: [period, startDate, endDate, rateOfReturn, annualised]
+    properties:
+      period: { type: string, enum: [1M, 6M, YTD, 1Y, 5Y, Max] }
+      startDate: { $ref: './common.yaml#/schemas/Date' }
+      endDate: { $ref: './common.yaml#/schemas/Date' }
+      rateOfReturn: { $ref: './common.yaml#/schemas/Percent' }
+      annualised: { type: boolean, description: True for a period of one year or more }
+
+  FundPrice:
+    type: object
+    required: [date, nav]
+    properties:
+      date: { $ref: './common.yaml#/schemas/Date' }
+      nav: { type: string, pattern: '^\d+\.\d{4}$' }

@@ -1,0 +1,50 @@
+import { calculatePercentChange } from '@banyan/domain/decimals';
+
+import { calculateCalendarYearReturns, calculateTrailingReturns, selectPriceRange } from './performance.js';
+import { findFund, listFunds, listPrices, listSchemes } from './queries.js';
+import { ApiError } from '../http/ApiError.js';
+
+function formatFund(row) {
+  return {
+    id: row.id,
+    schemeId: row.scheme_id,
+    name_en: row.name_en,
+    name_zh: row.name_zh,
+    riskClass: row.risk_class,
+    fundType: row.fund_type,
+    currency: 'HKD',
+    nav: row.nav,
+    navDate: row.nav_date,
+    dailyChangePercent: row.previous_nav && calculatePercentChange(row.previous_nav, row.nav),
+    factsheetUrl: null,
+    factsheetDate: null,
+  };
+}
+
+async function loadFundWithPrices(pool, fundId) {
+  const row = await findFund(pool, fundId);
+  if (!row) throw new ApiError('notFound');
+  return { row, prices: await listPrices(pool, fundId) };
+}
+
+export async function loadFundList({ pool }) {
+  const [rows, schemes] = await Promise.all([listFunds(pool), listSchemes(pool)]);
+  return { items: rows.map(formatFund), schemes };
+}
+
+export async function loadFundDetail({ pool }, fundId) {
+  const { row, prices } = await loadFundWithPrices(pool, fundId);
+  return {
+    ...formatFund(row),
+    objective_en: row.objective_en,
+    objective_zh: row.objective_zh,
+    launchDate: prices[0]?.date ?? null,
+    calendarYearReturns: calculateCalendarYearReturns(prices),
+    trailingReturns: calculateTrailingReturns(prices),
+  };
+}
+
+export async function loadPriceRange({ pool }, fundId, range) {
+  const { prices } = await loadFundWithPrices(pool, fundId);
+  return { items: selectPriceRange(prices, range) };
+}
