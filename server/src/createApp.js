@@ -61,6 +61,8 @@ export function createApp({ validateResponses = false, ...dependencies }) {
   app.use(
     OpenApiValidator.middleware({
       apiSpec: loadApiSpec(),
+      // Bundling would point shared schemas at paths with braces, which are not valid references.
+      $refParser: { mode: 'dereference' },
       validateResponses,
       validateSecurity: false,
       fileUploader: false,

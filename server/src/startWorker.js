@@ -1,20 +1,26 @@
+import { once } from 'node:events';
+
 import { Logger, parseCronItems, run } from 'graphile-worker';
 
 import { AUTH_JOBS } from './auth/jobs.js';
 import { NOTIFICATION_JOBS } from './notifications/jobs.js';
+import { startLoop } from './notifications/startLoop.js';
 
 const WORKER_CONCURRENCY = 2;
+const RESTART_DELAY_MS = 1000;
 
 /** Each job is `{ name, run(context, payload, helpers), schedule? }`; `schedule` is a cron pattern in UTC. */
 const JOBS = [...AUTH_JOBS, ...NOTIFICATION_JOBS];
 
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
-export function startWorker(context) {
+function startRunner(context) {
   return run({
     pgPool: context.pool,
     concurrency: WORKER_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a job that ends during a database outage is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => context.logger[PINO_LEVELS[level]](message)),
     taskList: Object.fromEntries(
       JOBS.map((job) => [job.name, (payload, helpers) => job.run(context, payload, helpers)]),
@@ -22,5 +28,16 @@ export function startWorker(context) {
     parsedCronItems: parseCronItems(
       JOBS.filter((job) => job.schedule).map((job) => ({ task: job.name, match: job.schedule })),
     ),
+  });
+}
+
+/** Runs the background jobs until `stop()`. The runner exits when it cannot record a job's result, and is restarted. */
+export async function startWorker(context) {
+  let initialRunner = await startRunner(context);
+  return startLoop({ name: 'runJobs', delayMs: RESTART_DELAY_MS, logger: context.logger }, async (signal) => {
+    const runner = initialRunner ?? (await startRunner(context));
+    initialRunner = null;
+    if (!signal.aborted) await Promise.race([runner.promise, once(signal, 'abort')]);
+    if (signal.aborted) await runner.stop();
   });
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
+import { pipeline } from 'node:stream';
 import { after, before, describe, it } from 'node:test';
 
 import { simpleParser } from 'mailparser';
@@ -17,16 +19,16 @@ import { generateToken, hashToken } from '../auth/tokens.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createPool } from '../database/pool.js';
 
-/** While `isStalled`, the server reads each message and never answers. */
+/** While `isStalled`, the server reads each message and answers only through `stalledCallbacks`. */
 async function startSmtpServer() {
-  const state = { isStalled: false, stalledCount: 0, subjects: [] };
+  const state = { isStalled: false, stalledCallbacks: [], subjects: [] };
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, _session, callback) {
       const { subject } = await simpleParser(stream);
       if (state.isStalled) {
-        state.stalledCount += 1;
+        state.stalledCallbacks.push(callback);
         return;
       }
       state.subjects.push(subject);
@@ -43,15 +45,35 @@ async function startSmtpServer() {
   });
 }
 
+/** Forwards to `databaseUrl`. Between `stop()` and `start()`, clients see a database server that is down. */
+async function startDatabaseProxy(databaseUrl) {
+  const target = new URL(databaseUrl);
+  const sockets = [];
+  const proxy = createServer((socket) => {
+    sockets.push(socket);
+    pipeline(socket, connect(target.port || 5432, target.hostname), socket, () => {});
+  });
+  const listen = (port) => once(proxy.listen(port, '127.0.0.1'), 'listening');
+  await listen(0);
+  const { port } = proxy.address();
+  return {
+    url: Object.assign(new URL(target), { host: `127.0.0.1:${port}` }).href,
+    start: () => listen(port),
+    stop() {
+      proxy.close();
+      sockets.forEach((socket) => socket.destroy());
+    },
+  };
+}
+
 describe('delivery by a production server that fails', () => {
   const deviceToken = generateToken();
-  let database, pool, smtp, server;
+  let database, databaseProxy, pool, smtp, server;
 
   const startServer = () =>
     spawnServer({
       NODE_OPTIONS: `--import=${new URL('../../testing/stubMessages.js', import.meta.url)}`,
-      PGAPPNAME: 'api',
-      DATABASE_URL: database.url,
+      DATABASE_URL: databaseProxy.url,
       DOCUMENT_DIRECTORY: tmpdir(),
       PUBLIC_URL: 'https://api.banyan.example',
       SMS_GATEWAY_URL: `http://${smtp.address}`,
@@ -84,6 +106,7 @@ describe('delivery by a production server that fails', () => {
     await insertMembers(pool, ['M1']);
     const settings = { memberId: 'M1', language: 'en', enabledKinds: [], now: new Date() };
     await upsertDevice(pool, { ...settings, tokenHash: hashToken(deviceToken) });
+    databaseProxy = await startDatabaseProxy(database.url);
     smtp = await startSmtpServer();
     server = await startServer();
   });
@@ -91,6 +114,7 @@ describe('delivery by a production server that fails', () => {
   after(async () => {
     await server.stop('SIGKILL');
     smtp.close();
+    databaseProxy.stop();
     await pool.end();
     await database.drop();
   });
@@ -105,7 +129,7 @@ describe('delivery by a production server that fails', () => {
   it('sends an email whose job was left locked by SIGKILL', async () => {
     smtp.isStalled = true;
     await enqueueEmail('interrupted');
-    await waitUntil(() => smtp.stalledCount > 0);
+    await waitUntil(() => smtp.stalledCallbacks.shift());
     await server.stop('SIGKILL');
     const lockedJobs = await pool.query('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL');
     assert.ok(lockedJobs.rowCount > 0);
@@ -115,13 +139,17 @@ describe('delivery by a production server that fails', () => {
     await assertDeliveredOnce('interrupted');
   });
 
-  it('resumes without a restart after losing its pooled database connections', async () => {
-    const { rowCount } = await pool.query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND application_name = 'api'`,
-    );
-    assert.ok(rowCount > 0);
+  it('resumes without a restart after a job ends during a database outage', async () => {
+    smtp.isStalled = true;
     await enqueueEmail('reconnected');
+    const answerEmail = await waitUntil(() => smtp.stalledCallbacks.shift());
+    databaseProxy.stop();
+    smtp.isStalled = false;
+    answerEmail(new Error('try again later'));
+    await waitUntil(() => server.logLines.some((line) => line.includes('runJobs failed')));
+
+    await databaseProxy.start();
     await assertDeliveredOnce('reconnected');
+    assert.equal(await server.stop(), 0);
   });
 });
