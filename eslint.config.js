@@ -52,6 +52,7 @@ module.exports = defineConfig([
   {
     files: ['*.js', '.ci/**', 'plugins/**', 'server/**', 'dev/**', 'e2e/**', 'benchmarks/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['src/**/*.test.js', 'src/testing/**'], languageOptions: { globals: globals.jest } },
   // Playwright fixtures call a parameter named `use`, which is not React's hook.

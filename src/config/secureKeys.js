@@ -1,0 +1,7 @@
+/** Every key of the secure store. A new installation deletes them all, because iOS keeps them on uninstall. */
+export const SECURE_KEYS = {
+  accessToken: 'accessToken',
+  deviceToken: 'deviceToken',
+  accountCacheKey: 'accountCacheKey',
+  memberCacheKey: 'memberCacheKey',
+};

@@ -1,0 +1,39 @@
+import { createAction } from '@reduxjs/toolkit';
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+/** The API answered 401 to the current access token. */
+export const accessTokenRejected = createAction('session/accessTokenRejected');
+
+async function sendBaseQuery(request, { dispatch, extra, getState, signal }, extraOptions) {
+  const { apiClient, credentials } = extra;
+  const accessToken = credentials.getAccessToken();
+  const result = await apiClient.sendRequest({
+    ...request,
+    accessToken,
+    language: getState().settings.language,
+    signal,
+  });
+  // A response that outlives its session is neither shown nor stored.
+  if (accessToken && accessToken !== credentials.getAccessToken()) return { error: { code: 'sessionEnded' } };
+  if (accessToken && result.error?.status === 401) dispatch(accessTokenRejected());
+  return { ...result, meta: { offlineCache: extraOptions?.offlineCache } };
+}
+
+/**
+ * The one RTK Query API; each service module injects its endpoints. An endpoint's `query` returns an axios
+ * request. `extraOptions.offlineCache`, `{ scope, isPinned? }`, stores its responses in the response cache.
+ */
+export const api = createApi({
+  baseQuery: sendBaseQuery,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: true,
+  endpoints: (build) => ({
+    getStoredResponse: build.query({
+      queryFn: async (cacheKey, { extra }) => ({ data: await extra.responseCache.read(cacheKey) }),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const selectIsOnline = (state) => state[api.reducerPath].config.online;

@@ -1,0 +1,14 @@
+import { createApiClient } from './apiClient';
+import { createCredentials } from './credentials';
+import { createResponseCache } from './responseCache';
+
+/** Returns the stateful services, which thunks, listeners and endpoints receive as `extra`. */
+export function createServices(platform) {
+  const credentials = createCredentials(platform);
+  return {
+    platform,
+    credentials,
+    apiClient: createApiClient({ apiUrl: platform.apiUrl, credentials }),
+    responseCache: createResponseCache(platform),
+  };
+}

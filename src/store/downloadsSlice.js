@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const downloadsSlice = createSlice({ name: 'downloads', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const goalSlice = createSlice({ name: 'goal', initialState: {}, reducers: {} });

@@ -1,0 +1,34 @@
+import { isFulfilled } from '@reduxjs/toolkit';
+
+import { i18n } from '../locales';
+import { ALERT_LISTENERS } from './alertListeners';
+import { BIOMETRIC_LISTENERS } from './biometricListeners';
+import { NOTIFICATION_LISTENERS } from './notificationListeners';
+import { SEMINAR_LISTENERS } from './seminarListeners';
+import { sessionEnded } from './sessionSlice';
+import { endSession } from './sessionThunks';
+import { languageSelected } from './settingsSlice';
+import { accessTokenRejected } from '../services/api';
+
+/** Options for the listener middleware's `startListening`. */
+export const LISTENERS = [
+  { actionCreator: languageSelected, effect: ({ payload: language }) => i18n.changeLanguage(language) },
+  { actionCreator: accessTokenRejected, effect: (_action, { dispatch }) => dispatch(endSession()) },
+  {
+    actionCreator: sessionEnded,
+    effect: (_action, { extra }) => extra.platform.documentExport.deleteFiles(),
+  },
+  {
+    predicate: (action) => isFulfilled(action) && Boolean(action.meta.baseQueryMeta?.offlineCache),
+    effect: ({ payload, meta }, { extra }) =>
+      extra.responseCache.write(
+        meta.arg.queryCacheKey,
+        { data: payload, fetchedAt: meta.fulfilledTimeStamp },
+        meta.baseQueryMeta.offlineCache,
+      ),
+  },
+  ...ALERT_LISTENERS,
+  ...BIOMETRIC_LISTENERS,
+  ...NOTIFICATION_LISTENERS,
+  ...SEMINAR_LISTENERS,
+];

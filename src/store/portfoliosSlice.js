@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const portfoliosSlice = createSlice({ name: 'portfolios', initialState: {}, reducers: {} });
