@@ -1,0 +1,3 @@
+export function BiometricOffer() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BiometricSettingRow() {
+  return null;
+}

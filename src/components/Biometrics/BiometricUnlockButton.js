@@ -1,0 +1,3 @@
+export function BiometricUnlockButton() {
+  return null;
+}

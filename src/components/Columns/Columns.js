@@ -1,0 +1,18 @@
+import { Children } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { styles } from './styles';
+
+/** Gives its children equal widths, and stacks them where one would be narrower than `minColumnWidth`. */
+export function Columns({ minColumnWidth = 120, children }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.columns}>
+      {Children.map(
+        children,
+        (child) =>
+          child && <View style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>{child}</View>,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function GoalCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextSeminarCard() {
+  return null;
+}

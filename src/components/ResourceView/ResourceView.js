@@ -1,0 +1,22 @@
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocale } from '../../hooks/useLocale';
+import { EmptyState } from '../EmptyState/EmptyState';
+import { Skeleton } from '../Skeleton/Skeleton';
+
+/** Renders `children(data)` once `resource` has data; until then a skeleton, or the error with Retry. */
+export function ResourceView({ resource, skeletonCardCount, children }) {
+  const { t, describeError } = useLocale();
+  const isOnline = useIsOnline();
+
+  if (resource.data !== undefined) return children(resource.data);
+  if (resource.isLoading || !resource.error) return <Skeleton cardCount={skeletonCardCount} />;
+  return (
+    <EmptyState
+      icon={isOnline ? 'alert-circle-outline' : 'wifi-off'}
+      tone="warning"
+      title={t(isOnline ? 'common.loadFailed' : 'common.offlineTitle')}
+      message={isOnline ? describeError(resource.error) : t('common.offlineMessage')}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: resource.refetch }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { styles } from './styles';
+import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { Touchable } from '../Touchable/Touchable';
+
+/** A low-emphasis action. Without `icon` it has a trailing chevron. */
+export function TextButton({ label, icon, style, ...touchableProps }) {
+  return (
+    <Touchable style={[styles.button, style]} {...touchableProps}>
+      {icon && <Icon name={icon} size={18} />}
+      <AppText variant="label" color="navy" style={styles.label}>
+        {label}
+      </AppText>
+      {!icon && <Icon name="chevron-right" size={18} />}
+    </Touchable>
+  );
+}

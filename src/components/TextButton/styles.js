@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import { useLocale } from './useLocale';
+import { useResource } from './useResource';
+import { getFunds } from '../services/fundService';
+
+const indexById = (records = []) => new Map(records.map((record) => [record.id, record]));
+
+/** Returns the `GET /funds` resource with lookups by ID. Each call refetches, so call it once per screen. */
+export function useFunds() {
+  const resource = useResource(getFunds);
+  const { t, localiseField } = useLocale();
+  const { data } = resource;
+
+  const lookups = useMemo(() => {
+    const fundsById = indexById(data?.items);
+    const schemesById = indexById(data?.schemes);
+    const getName = (record) => (record ? localiseField(record, 'name') : t('common.nameUnavailable'));
+    return {
+      findFund: (fundId) => fundsById.get(fundId),
+      getFundName: (fundId) => getName(fundsById.get(fundId)),
+      getSchemeName: (schemeId) => getName(schemesById.get(schemeId)),
+    };
+  }, [data, localiseField, t]);
+
+  return { ...resource, ...lookups };
+}

@@ -1,0 +1,60 @@
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+
+import { api } from '../services/api';
+
+/** Combines the result of an RTK Query hook with the response that an earlier request stored. */
+function useStoredFallback(endpoint, queryArgs, query, { skip = false }) {
+  const hasLiveData = query.currentData !== undefined;
+  const cacheKey = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
+  const storedQuery = api.endpoints.getStoredResponse.useQuery(cacheKey, { skip: skip || hasLiveData });
+  const response = hasLiveData
+    ? { data: query.currentData, fetchedAt: query.fulfilledTimeStamp }
+    : storedQuery.currentData;
+
+  return {
+    data: response?.data,
+    asOf: response?.fetchedAt ? new Date(response.fetchedAt).toISOString() : null,
+    error: query.error,
+    isLoading: !response && (query.isFetching || storedQuery.isFetching),
+    isFetching: query.isFetching,
+    refetch: async () => (query.isUninitialized ? undefined : query.refetch()),
+  };
+}
+
+/**
+ * Subscribes to a query `endpoint` and returns `{ data, asOf, error, isLoading, isFetching, refetch }`.
+ * Until a request succeeds, `data` is the stored response, so `data` and `error` can both be set.
+ * `options.skip` loads nothing; `options.isStoredOnly` sends no request.
+ */
+export function useResource(endpoint, queryArgs, options = {}) {
+  const query = endpoint.useQuery(queryArgs, { skip: options.skip || options.isStoredOnly });
+  return useStoredFallback(endpoint, queryArgs, query, options);
+}
+
+/** As `useResource`, for an infinite query. `data` is the items of all loaded pages. */
+export function usePagedResource(endpoint, queryArgs) {
+  const query = endpoint.useInfiniteQuery(queryArgs);
+  const resource = useStoredFallback(endpoint, queryArgs, query, {});
+  const pages = resource.data?.pages;
+  return {
+    ...resource,
+    data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    hasNextPage: query.hasNextPage,
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    },
+  };
+}
+
+/** Merges `resources` into one that has data when all of them do. Its `data` and `asOf` are the first one's. */
+export function combineResources(...resources) {
+  return {
+    ...resources[0],
+    data: resources.every((resource) => resource.data !== undefined) ? resources[0].data : undefined,
+    error: resources.find((resource) => resource.error)?.error,
+    isLoading: resources.some((resource) => resource.isLoading),
+    isFetching: resources.some((resource) => resource.isFetching),
+    refetch: () => Promise.all(resources.map((resource) => resource.refetch())),
+  };
+}

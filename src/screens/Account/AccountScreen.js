@@ -1,0 +1,50 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountCards } from './AccountCards';
+import { selectAccountView } from './accountView';
+import { BalanceSummary } from './BalanceSummary';
+import { SwitchButtons } from './SwitchButtons';
+import { ResourceView, Screen } from '../../components';
+import { AccountSelector } from '../../components/AccountSelector/AccountSelector';
+import { AmountVisibilityButton } from '../../components/AmountVisibilityButton/AmountVisibilityButton';
+import { useAccount } from '../../hooks/useAccount';
+import { useFunds } from '../../hooks/useFunds';
+import { combineResources } from '../../hooks/useResource';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const funds = useFunds();
+  const resource = combineResources(useAccount(), funds);
+  const scrollRef = useRef(null);
+  const [accountNo, setAccountNo] = useState();
+  const overview = resource.data;
+  const view = overview && selectAccountView(overview, accountNo);
+
+  function selectAccount(selectedAccountNo) {
+    setAccountNo(selectedAccountNo);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      title={t('account.title')}
+      actions={<AmountVisibilityButton />}
+      resource={resource}
+      scrollRef={scrollRef}
+      summary={
+        view && (
+          <>
+            <BalanceSummary view={view} isTotal={view.accounts.length === overview.accounts.length} />
+            <AccountSelector accounts={overview.accounts} accountNo={accountNo} onChange={selectAccount} />
+          </>
+        )
+      }
+      footer={view?.accounts.length > 0 && <SwitchButtons view={view} />}
+    >
+      <ResourceView resource={resource}>
+        {() => <AccountCards overview={overview} view={view} funds={funds} onSelectAccount={selectAccount} />}
+      </ResourceView>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function AlertEditorScreen() {
+  return null;
+}

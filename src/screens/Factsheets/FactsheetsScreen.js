@@ -1,0 +1,3 @@
+export function FactsheetsScreen() {
+  return null;
+}

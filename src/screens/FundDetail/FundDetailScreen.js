@@ -1,0 +1,3 @@
+export function FundDetailScreen() {
+  return null;
+}

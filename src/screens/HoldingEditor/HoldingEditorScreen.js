@@ -1,0 +1,3 @@
+export function HoldingEditorScreen() {
+  return null;
+}

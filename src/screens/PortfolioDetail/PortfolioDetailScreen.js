@@ -1,0 +1,3 @@
+export function PortfolioDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PortfoliosScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeminarDetailScreen() {
+  return null;
+}

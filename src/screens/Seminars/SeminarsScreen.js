@@ -1,0 +1,3 @@
+export function SeminarsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SwitchDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SwitchFundsScreen() {
+  return null;
+}
