@@ -1,0 +1,3 @@
+const { name, slug, version, scheme } = require('../app.json').expo;
+
+module.exports = { name, slug, version, scheme, platforms: ['web'], web: { favicon: '../assets/icon.png' } };
