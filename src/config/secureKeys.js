@@ -2,6 +2,7 @@
 export const SECURE_KEYS = {
   accessToken: 'accessToken',
   deviceToken: 'deviceToken',
+  biometricCredential: 'biometricCredential',
   accountCacheKey: 'accountCacheKey',
   memberCacheKey: 'memberCacheKey',
 };

@@ -8,6 +8,7 @@ import { styles } from './styles';
 
 const DASH_INTERVALS = [5, 4];
 const FILL_OPACITY = 0.09;
+const HIDDEN_Y_AXIS = [{ lineWidth: 0 }];
 
 export const Plot = memo(function Plot({ points, series, scales: { xScale, yScale, yTicks } }) {
   const [filledSeries] = series;
@@ -22,6 +23,7 @@ export const Plot = memo(function Plot({ points, series, scales: { xScale, yScal
         yKeys={series.map(({ key }) => key)}
         domain={{ x: xScale.domain(), y: yScale.domain() }}
         padding={PLOT_PADDING}
+        yAxis={HIDDEN_Y_AXIS}
       >
         {({ points: plotPoints, chartBounds }) => (
           <>
