@@ -20,7 +20,7 @@ paths:
     get:
       summary: Gets a fund with its objective and performance
       parameters:
-        - &FundId { name: id, in: path, required: true, schema: { type: string, maxLength: 64 } }
+        - $ref: '#/parameters/FundId'
       responses:
         '200':
           description: The fund
@@ -34,7 +34,7 @@ paths:
     get:
       summary: Lists a fund's published prices
       parameters:
-        - *FundId
+        - $ref: '#/parameters/FundId'
         - name: range
           in: query
           required: true
@@ -52,6 +52,9 @@ paths:
                   items: { type: array, items: { $ref: '#/schemas/FundPrice' } }
         '304': { $ref: '#/responses/NotModified' }
         default: { $ref: './common.yaml#/responses/Error' }
+
+parameters:
+  FundId: { name: id, in: path, required: true, schema: { $ref: './common.yaml#/schemas/Identifier' } }
 
 responses:
   NotModified:
@@ -139,4 +142,4 @@ schemas:
     required: [date, nav]
     properties:
       date: { $ref: './common.yaml#/schemas/Date' }
-      nav: { type: string, pattern: '^\d+\.\d{4}$' }
+      nav: { $ref: './common.yaml#/schemas/Price' }

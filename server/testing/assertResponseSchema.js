@@ -8,6 +8,7 @@ import { loadApiSpec } from '../src/http/loadApiSpec.js';
 
 const validator = OpenApiValidator.middleware({
   apiSpec: loadApiSpec(),
+  $refParser: { mode: 'dereference' },
   validateRequests: false,
   validateResponses: true,
   validateSecurity: false,
