@@ -1,0 +1,11 @@
+export function describeRiskClass({ riskClass }, t) {
+  return riskClass ? t('common.riskClass', { riskClass }) : t('common.notRated');
+}
+
+/** Joins the non-empty `parts` of a caption. A line can break between parts, and not inside one. */
+export function joinCaption(parts) {
+  return parts
+    .filter(Boolean)
+    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .join('\u00a0· ');
+}
