@@ -1,0 +1,1 @@
+export const getMethodIcon = (method) => (method === 'faceId' ? 'face-recognition' : 'fingerprint');
