@@ -21,6 +21,8 @@ for (const [language, { buttonName, title }] of Object.entries(STATEMENT_LABELS)
     await server.pool.query(
       "UPDATE accounts SET employer_name = '<b>A&B</b>' WHERE employer_name IS NOT NULL",
     );
+    // A headless browser cannot close the print dialog, so the test prints the document itself.
+    await app.page.context().addInitScript(() => (window.print = () => {}));
     await app.open('/account', { language, member });
     const totalBalance = await app.getByText(/^HK\$/).first().textContent();
     const [statement] = await Promise.all([app.page.waitForEvent('popup'), app.pressButton(buttonName)]);

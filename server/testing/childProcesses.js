@@ -47,7 +47,10 @@ export async function spawnServer(environment) {
     if (child.exitCode !== null) throw new Error(`server exited with code ${child.exitCode} during start-up`);
     const response = await fetch(`${url}/health`).catch(() => null);
     return response?.ok;
-  }, 60_000);
+  }, 60_000).catch((error) => {
+    child.kill('SIGKILL');
+    throw error;
+  });
   return {
     url,
     pid: child.pid,
