@@ -1,5 +1,6 @@
 import { createApiClient } from './apiClient';
 import { createCredentials } from './credentials';
+import { createLedger } from './ledger/createLedger';
 import { createResponseCache } from './responseCache';
 
 /** Returns the stateful services, which thunks, listeners and endpoints receive as `extra`. */
@@ -9,6 +10,7 @@ export function createServices(platform) {
     platform,
     credentials,
     apiClient: createApiClient({ apiUrl: platform.apiUrl, credentials }),
+    ledger: createLedger(platform),
     responseCache: createResponseCache(platform),
   };
 }
