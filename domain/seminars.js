@@ -1,0 +1,12 @@
+export const SPOKEN_LANGUAGES = ['cantonese', 'english', 'putonghua'];
+
+/**
+ * Returns `open`, `closed`, `started`, `ended` or `cancelled` at `now`, a Date or epoch milliseconds.
+ * Each phase begins at exactly its time, so a request at the deadline is late.
+ */
+export function getSeminarPhase({ status, registrationClosesAt, startsAt, endsAt }, now) {
+  if (status === 'cancelled') return 'cancelled';
+  if (now >= Date.parse(endsAt)) return 'ended';
+  if (now >= Date.parse(startsAt)) return 'started';
+  return now >= Date.parse(registrationClosesAt) ? 'closed' : 'open';
+}
