@@ -1,0 +1,34 @@
+// Checks the output of `expo export --source-maps`: each bundle's size, and that it has no development code.
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { TEST_PASSWORD } from '../dev/seed/testLogins.js';
+
+const MAX_BUNDLE_BYTES = 8_000_000;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|benchmarks|src\/testing)\//;
+
+const outputDirectory = process.argv[2];
+const readOutputFile = (filePath) => readFileSync(path.join(outputDirectory, filePath));
+const { fileMetadata } = JSON.parse(readOutputFile('metadata.json'));
+
+for (const platformName of ['ios', 'android']) {
+  const bundlePath = fileMetadata[platformName].bundle;
+  const bundle = readOutputFile(bundlePath);
+  const { sources } = JSON.parse(readOutputFile(`${bundlePath}.map`));
+
+  assert.ok(
+    sources.includes('/App.js'),
+    `sources of ${bundlePath}.map must be relative to the repository root`,
+  );
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  assert.deepEqual(developmentSources, [], `${bundlePath} contains ${developmentSources.join(', ')}`);
+  assert.ok(!bundle.includes(TEST_PASSWORD), `${bundlePath} contains TEST_PASSWORD`);
+  assert.ok(
+    bundle.length < MAX_BUNDLE_BYTES,
+    `${bundlePath} has ${bundle.length} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
+  );
+  console.log(
+    `${platformName}: ${(bundle.length / 1e6).toFixed(2)} MB, ${sources.length} modules, none from dev/`,
+  );
+}
