@@ -11,6 +11,7 @@ import { createStateStorage } from './stateStorage';
 import { writeStatusChanged } from './storageStatusSlice';
 import { api } from '../services/api';
 import { createServices } from '../services/createServices';
+import { ledgerApi } from '../services/ledgerService';
 
 async function createStore(platform) {
   const stateStorage = createStateStorage(platform.storage, (hasFailedWrites) =>
@@ -26,7 +27,7 @@ async function createStore(platform) {
   LISTENERS.forEach((listener) => listenerMiddleware.startListening(listener));
 
   const store = configureStore({
-    reducer: combineSlices(api, ...TRANSIENT_SLICES, ...persistedReducers),
+    reducer: combineSlices(api, ledgerApi, ...TRANSIENT_SLICES, ...persistedReducers),
     // The development checks traverse whole price histories on each action, and reject redux-persist's actions.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -35,7 +36,7 @@ async function createStore(platform) {
         serializableCheck: false,
       })
         .prepend(listenerMiddleware.middleware)
-        .concat(api.middleware),
+        .concat(api.middleware, ledgerApi.middleware),
   });
   await new Promise((resolve) => persistStore(store, null, resolve));
 
