@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { usePlatform } from './usePlatform';
-import { selectIsOnline } from '../services/api';
+import { connectivityChanged, selectIsOnline } from '../store/networkSlice';
 import { expireIdleSession } from '../store/sessionExpiry';
 import { confirmSignOut } from '../store/sessionThunks';
 
@@ -14,8 +14,10 @@ function subscribeToDeviceEvents(
   { onOnline, onOffline, onFocus, onFocusLost },
 ) {
   function handleConnectivity(isOnline) {
-    if (isOnline !== selectIsOnline(getState())) dispatch(isOnline ? onOnline() : onOffline());
     if (isOnline) dispatch(confirmSignOut());
+    if (isOnline === selectIsOnline(getState())) return;
+    dispatch(connectivityChanged(isOnline));
+    dispatch(isOnline ? onOnline() : onOffline());
   }
 
   function handleAppState(appState) {

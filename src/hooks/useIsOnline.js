@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../services/api';
+import { selectIsOnline } from '../store/networkSlice';
 
 export function useIsOnline() {
   return useSelector(selectIsOnline);

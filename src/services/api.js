@@ -36,4 +36,8 @@ export const api = createApi({
   }),
 });
 
-export const selectIsOnline = (state) => state[api.reducerPath].config.online;
+/** Refetches every subscribed query with one of `tags`, and resolves when the requests have ended. */
+export const refetchTags = (tags) => async (dispatch) => {
+  dispatch(api.util.invalidateTags(tags));
+  await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+};

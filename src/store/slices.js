@@ -4,6 +4,7 @@ import { downloadsSlice } from './downloadsSlice';
 import { factsheetsSlice } from './factsheetsSlice';
 import { favouritesSlice } from './favouritesSlice';
 import { goalSlice } from './goalSlice';
+import { networkSlice } from './networkSlice';
 import { notificationsSlice } from './notificationsSlice';
 import { portfoliosSlice } from './portfoliosSlice';
 import { scenariosSlice } from './scenariosSlice';
@@ -25,4 +26,4 @@ export const PERSISTED_SLICES = [
   settingsSlice,
 ];
 
-export const TRANSIENT_SLICES = [downloadsSlice, storageStatusSlice];
+export const TRANSIENT_SLICES = [downloadsSlice, networkSlice, storageStatusSlice];

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useAccount } from '../../hooks/useAccount';
 import { useFunds } from '../../hooks/useFunds';
 import { combineResources } from '../../hooks/useResource';
-import { api } from '../../services/api';
+import { refetchTags } from '../../services/api';
 
 const HOME_TAGS = ['Account', 'Funds', 'News', 'Seminars'];
 
@@ -14,9 +14,6 @@ export function useHomeResource() {
   const funds = useFunds();
   return {
     ...(account.data ? combineResources(account, funds) : funds),
-    async refetch() {
-      dispatch(api.util.invalidateTags(HOME_TAGS));
-      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-    },
+    refetch: () => dispatch(refetchTags(HOME_TAGS)),
   };
 }
