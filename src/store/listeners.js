@@ -1,7 +1,6 @@
 import { isFulfilled } from '@reduxjs/toolkit';
 
 import { i18n } from '../locales';
-import { ALERT_LISTENERS } from './alertListeners';
 import { BIOMETRIC_LISTENERS } from './biometricListeners';
 import { NOTIFICATION_LISTENERS } from './notificationListeners';
 import { SEMINAR_LISTENERS } from './seminarListeners';
@@ -27,7 +26,6 @@ export const LISTENERS = [
         meta.baseQueryMeta.offlineCache,
       ),
   },
-  ...ALERT_LISTENERS,
   ...BIOMETRIC_LISTENERS,
   ...NOTIFICATION_LISTENERS,
   ...SEMINAR_LISTENERS,

@@ -1,4 +1,3 @@
-import { alertsSlice } from './alertsSlice';
 import { biometricsSlice } from './biometricsSlice';
 import { downloadsSlice } from './downloadsSlice';
 import { factsheetsSlice } from './factsheetsSlice';
@@ -14,7 +13,6 @@ import { storageStatusSlice } from './storageStatusSlice';
 
 /** Each is stored whole under its own key, `persist:<name>`. */
 export const PERSISTED_SLICES = [
-  alertsSlice,
   biometricsSlice,
   factsheetsSlice,
   favouritesSlice,

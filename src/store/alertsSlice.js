@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-export const alertsSlice = createSlice({ name: 'alerts', initialState: {}, reducers: {} });
