@@ -18,7 +18,7 @@ paths:
 
   /funds/{id}:
     get:
-      summary: Gets a fund with its objective and performance
+      summary: Gets a fund with its objective, performance, factsheet editions and key facts
       parameters:
         - $ref: '#/parameters/FundId'
       responses:
@@ -84,6 +84,7 @@ schemas:
       - dailyChangePercent
       - factsheetUrl
       - factsheetDate
+      - latestFactsheets
     properties:
       id: { $ref: './common.yaml#/schemas/Identifier' }
       schemeId: { $ref: './common.yaml#/schemas/Identifier' }
@@ -98,14 +99,24 @@ schemas:
       nav: { type: string, nullable: true, pattern: '^\d+\.\d{4}$', description: The latest price }
       navDate: { $ref: './common.yaml#/schemas/NullableDate' }
       dailyChangePercent: { $ref: './common.yaml#/schemas/NullablePercent' }
-      factsheetUrl: { type: string, nullable: true, format: uri }
+      factsheetUrl:
+        description: Opens the first of latestFactsheets at the fund's page
+        type: string
+        nullable: true
+        format: uri
       factsheetDate: { $ref: './common.yaml#/schemas/NullableDate' }
+      latestFactsheets:
+        description: The newest edition in each language that it has, English first
+        type: array
+        maxItems: 2
+        items: { $ref: '#/schemas/Factsheet' }
 
   FundDetail:
     allOf:
       - $ref: '#/schemas/Fund'
       - type: object
-        required: [objective_en, objective_zh, launchDate, calendarYearReturns, trailingReturns]
+        required:
+          [objective_en, objective_zh, launchDate, calendarYearReturns, trailingReturns, factsheets, keyFacts]
         properties:
           objective_en: { type: string, nullable: true }
           objective_zh: { type: string, nullable: true }
@@ -119,6 +130,49 @@ schemas:
             type: array
             maxItems: 6
             items: { $ref: '#/schemas/TrailingReturn' }
+          factsheets:
+            description: Every edition in each language that it has, newest first and English first
+            type: array
+            items: { $ref: '#/schemas/Factsheet' }
+          keyFacts: { $ref: '#/schemas/KeyFacts' }
+
+  Factsheet:
+    type: object
+    required: [date, language, documentUrl, pageNumber, byteCount, isSchemeWide]
+    properties:
+      date: { $ref: './common.yaml#/schemas/Date' }
+      language: { $ref: './common.yaml#/schemas/Language' }
+      documentUrl:
+        description: The PDF, under its content hash. It needs no token, never changes and supports Range
+        type: string
+        format: uri
+      pageNumber: { type: integer, nullable: true, minimum: 1, description: The fund's page in the PDF }
+      byteCount: { type: integer }
+      isSchemeWide: { type: boolean, description: True if other funds have the same PDF }
+
+  KeyFacts:
+    description: The figures of the newest edition, or null for a fund without a factsheet
+    type: object
+    nullable: true
+    required: [date, expenseRatio, fundSize, assetAllocation, topHoldings]
+    properties:
+      date: { $ref: './common.yaml#/schemas/Date' }
+      expenseRatio: { type: string, nullable: true, pattern: '^\d+(\.\d{1,5})?$', description: In percent }
+      fundSize: { type: string, nullable: true, pattern: '^\d+\.\d{2}$', description: Hong Kong dollars }
+      assetAllocation: { type: array, description: Largest first, items: { $ref: '#/schemas/FundAsset' } }
+      topHoldings:
+        description: Largest first
+        type: array
+        maxItems: 10
+        items: { $ref: '#/schemas/FundAsset' }
+
+  FundAsset:
+    type: object
+    required: [name_en, name_zh, percent]
+    properties:
+      name_en: { type: string }
+      name_zh: { type: string, nullable: true }
+      percent: { $ref: './common.yaml#/schemas/Percent' }
 
   CalendarYearReturn:
     type: object

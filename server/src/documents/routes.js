@@ -1,16 +1,21 @@
+import path from 'node:path';
+
 import express from 'express';
+
+function setDocumentHeaders(response, filePath) {
+  const { name: contentHash, ext: extension } = path.parse(filePath);
+  response.set({
+    'Cache-Control': 'public, max-age=31536000, immutable',
+    'Cross-Origin-Resource-Policy': 'cross-origin',
+    // If-Range needs a strong ETag, and one that every instance agrees on.
+    ETag: `"${contentHash}"`,
+  });
+  // Some browsers apply the policy's `object-src 'none'` to their own PDF viewer.
+  if (extension === '.pdf') response.removeHeader('Content-Security-Policy');
+}
 
 /** Streams DOCUMENT_DIRECTORY. Names are content hashes, so a response never changes. */
 export function createDocumentRouter({ config }) {
-  return express.Router().use(
-    '/documents',
-    express.static(config.documentDirectory, {
-      index: false,
-      redirect: false,
-      setHeaders(response) {
-        response.set('Cache-Control', 'public, max-age=31536000, immutable');
-        response.set('Cross-Origin-Resource-Policy', 'cross-origin');
-      },
-    }),
-  );
+  const options = { index: false, redirect: false, setHeaders: setDocumentHeaders };
+  return express.Router().use('/documents', express.static(config.documentDirectory, options));
 }

@@ -1,1 +1,4 @@
-export const FACTSHEET_IMPORTERS = [];
+import { factsheetImporter } from './factsheetImporter.js';
+import { holdingImporter } from './holdingImporter.js';
+
+export const FACTSHEET_IMPORTERS = [factsheetImporter, holdingImporter];

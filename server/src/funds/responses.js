@@ -2,6 +2,7 @@ import { calculatePercentChange } from '@banyan/domain/decimals';
 
 import { calculateCalendarYearReturns, calculateTrailingReturns, selectPriceRange } from './performance.js';
 import { findFund, listFunds, listPrices, listSchemes } from './queries.js';
+import { loadFactsheetDetail, loadFactsheetSummaries } from '../factsheets/responses.js';
 import { ApiError } from '../http/ApiError.js';
 
 function formatFund(row) {
@@ -16,8 +17,6 @@ function formatFund(row) {
     nav: row.nav,
     navDate: row.nav_date,
     dailyChangePercent: row.previous_nav && calculatePercentChange(row.previous_nav, row.nav),
-    factsheetUrl: null,
-    factsheetDate: null,
   };
 }
 
@@ -27,15 +26,20 @@ async function loadFundWithPrices(pool, fundId) {
   return { row, prices: await listPrices(pool, fundId) };
 }
 
-export async function loadFundList({ pool }) {
-  const [rows, schemes] = await Promise.all([listFunds(pool), listSchemes(pool)]);
-  return { items: rows.map(formatFund), schemes };
+export async function loadFundList(context) {
+  const [rows, schemes, getFactsheetSummary] = await Promise.all([
+    listFunds(context.pool),
+    listSchemes(context.pool),
+    loadFactsheetSummaries(context),
+  ]);
+  return { items: rows.map((row) => ({ ...formatFund(row), ...getFactsheetSummary(row.id) })), schemes };
 }
 
-export async function loadFundDetail({ pool }, fundId) {
-  const { row, prices } = await loadFundWithPrices(pool, fundId);
+export async function loadFundDetail(context, fundId) {
+  const { row, prices } = await loadFundWithPrices(context.pool, fundId);
   return {
     ...formatFund(row),
+    ...(await loadFactsheetDetail(context, fundId)),
     objective_en: row.objective_en,
     objective_zh: row.objective_zh,
     launchDate: prices[0]?.date ?? null,

@@ -64,6 +64,7 @@ test('GET /funds lists the schemes and each fund with its latest price and daily
     dailyChangePercent: '-4.00',
     factsheetUrl: null,
     factsheetDate: null,
+    latestFactsheets: [],
   });
   assert.deepEqual(
     items.slice(1).map((fund) => [fund.id, fund.nav, fund.navDate, fund.dailyChangePercent]),
