@@ -49,7 +49,10 @@ export function createResponseCache({ storage, secureStore, crypto }) {
     const storedKey = await secureStore.getItem(ENCRYPTION_KEY_NAMES[scope]);
     if (storedKey) return storedKey;
     const encryptionKey = crypto.generateSecret();
-    await secureStore.setItem(ENCRYPTION_KEY_NAMES[scope], encryptionKey);
+    // The background task updates the stored seminar registrations, which are the `member` scope.
+    await secureStore.setItem(ENCRYPTION_KEY_NAMES[scope], encryptionKey, {
+      isReadableWhileLocked: scope === 'member',
+    });
     return encryptionKey;
   }
 

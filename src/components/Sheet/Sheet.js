@@ -46,6 +46,7 @@ export function Sheet({ title, onClose, children }) {
         <BottomSheet
           {...NOT_ACCESSIBLE}
           enablePanDownToClose
+          overDragResistanceFactor={0}
           maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
