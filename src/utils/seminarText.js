@@ -1,0 +1,54 @@
+import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
+import { getLocalisedField } from '@banyan/domain/languages';
+import { DateTime } from 'luxon';
+
+import { formatDate } from './formatDates';
+
+// `locale` is `{ t, language }` throughout.
+
+export function formatBusinessTime(instant, { language }, patternName) {
+  return formatDate(instant, language, patternName, BUSINESS_TIME_ZONE);
+}
+
+/** Labels `text` as Hong Kong time if the phone's clock shows another time at `instant`. */
+function labelTimeZone(text, instant, { t }) {
+  const localTime = DateTime.fromISO(instant);
+  const isSameOffset = localTime.offset === localTime.setZone(BUSINESS_TIME_ZONE).offset;
+  return isSameOffset ? text : t('seminars.hongKongTime', { time: text });
+}
+
+export function describeInstant(instant, locale) {
+  return labelTimeZone(formatBusinessTime(instant, locale, 'dateTime'), instant, locale);
+}
+
+/** Returns "19:00–20:30". An end on a later day has its date. */
+export function describeHours({ startsAt, endsAt }, locale) {
+  const format = (instant, patternName) => formatBusinessTime(instant, locale, patternName);
+  const endPatternName = format(startsAt, 'date') === format(endsAt, 'date') ? 'time' : 'dateTime';
+  return labelTimeZone(`${format(startsAt, 'time')}–${format(endsAt, endPatternName)}`, startsAt, locale);
+}
+
+export function describeSchedule(seminar, locale) {
+  return locale.t('seminars.schedule', {
+    date: formatBusinessTime(seminar.startsAt, locale, 'weekdayDate'),
+    hours: describeHours(seminar, locale),
+  });
+}
+
+export function describeVenue(seminar, { t, language }) {
+  if (seminar.online) return t('seminars.formats.online');
+  return getLocalisedField(seminar, 'venue', language) ?? t('seminars.venuePending');
+}
+
+/** Returns the event that `platform.calendar.addEvent` takes. */
+export function buildCalendarEvent(seminar, locale) {
+  const codeLine = locale.t('seminars.calendar.code', { code: seminar.confirmationCode });
+  return {
+    title: getLocalisedField(seminar, 'title', locale.language),
+    startDate: new Date(seminar.startsAt),
+    endDate: new Date(seminar.endsAt),
+    timeZone: BUSINESS_TIME_ZONE,
+    location: describeVenue(seminar, locale),
+    notes: [codeLine, seminar.joinUrl].filter(Boolean).join('\n'),
+  };
+}
