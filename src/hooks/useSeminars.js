@@ -22,7 +22,8 @@ export function useSeminarRegistrations() {
  */
 export function useSeminar(seminarId) {
   const detail = useResource(getSeminar, seminarId, { skip: !useSelector(selectIsMember) });
-  const listedCopies = [useSeminarRegistrations(), useUpcomingSeminars()].map(({ data, asOf }) => ({
+  const registrations = useSeminarRegistrations();
+  const listedCopies = [registrations, useUpcomingSeminars()].map(({ data, asOf }) => ({
     data: data?.find(({ id }) => id === seminarId),
     asOf,
   }));
@@ -30,6 +31,6 @@ export function useSeminar(seminarId) {
     [detail, ...listedCopies].filter(({ data }) => data),
     ({ asOf }) => asOf,
   );
-  if (copies.length === 0) return detail;
+  if (copies.length === 0) return { ...detail, isLoading: detail.isLoading || registrations.isLoading };
   return { ...detail, data: Object.assign({}, ...copies.map(({ data }) => data)), asOf: copies.at(-1).asOf };
 }

@@ -7,8 +7,8 @@ export const NO_FILTERS = { format: 'all', spokenLanguages: [], hasSeats: false 
 const hasEnded = (seminar, now) => Date.parse(seminar.endsAt) <= now;
 const isAttending = (seminar) => seminar.registered && seminar.status === 'scheduled';
 
-export function countFilters({ format, spokenLanguages, hasSeats }) {
-  return [format !== 'all', spokenLanguages.length > 0, hasSeats].filter(Boolean).length;
+export function hasFilters({ format, spokenLanguages, hasSeats }) {
+  return format !== 'all' || spokenLanguages.length > 0 || hasSeats;
 }
 
 export function filterUpcomingSeminars(seminars, { format, spokenLanguages, hasSeats }, now) {

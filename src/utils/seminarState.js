@@ -1,6 +1,7 @@
 const FEW_SEATS_COUNT = 5;
 
 export const isBeforeStart = (phase) => phase === 'open' || phase === 'closed';
+export const isOver = (phase) => phase === 'ended' || phase === 'cancelled';
 
 /** Returns the one change that the member can make to `seminar` in `phase`, or null. */
 export function getAvailableAction({ registered, waitlistPosition, seatsLeft }, phase) {

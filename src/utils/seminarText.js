@@ -3,11 +3,17 @@ import { getLocalisedField } from '@banyan/domain/languages';
 import { DateTime } from 'luxon';
 
 import { formatDate } from './formatDates';
+import { findOverlap } from './seminarLists';
+import { getAvailableAction, getSeminarStatus, isBeforeStart } from './seminarState';
 
 // `locale` is `{ t, language }` throughout.
 
 export function formatBusinessTime(instant, { language }, patternName) {
   return formatDate(instant, language, patternName, BUSINESS_TIME_ZONE);
+}
+
+export function getDayOfMonth(instant) {
+  return DateTime.fromISO(instant, { zone: BUSINESS_TIME_ZONE }).day;
 }
 
 /** Labels `text` as Hong Kong time if the phone's clock shows another time at `instant`. */
@@ -38,6 +44,33 @@ export function describeSchedule(seminar, locale) {
 export function describeVenue(seminar, { t, language }) {
   if (seminar.online) return t('seminars.formats.online');
   return getLocalisedField(seminar, 'venue', language) ?? t('seminars.venuePending');
+}
+
+/** Returns `{ label, tone, icon? }`. */
+export function describeStatus(seminar, phase, { t }) {
+  const { name, ...appearance } = getSeminarStatus(seminar, phase);
+  const label = t(`seminars.status.${name}`, {
+    count: seminar.seatsLeft,
+    position: seminar.waitlistPosition,
+  });
+  return { ...appearance, label };
+}
+
+/** Returns `[{ icon, message }]` for a changed start time and for an overlap with one of `registrations`. */
+export function listWarnings({ seminar, phase, registrations }, locale) {
+  const { t, language } = locale;
+  const overlap = getAvailableAction(seminar, phase) && findOverlap(seminar, registrations);
+  return [
+    isBeforeStart(phase) &&
+      seminar.previousStartsAt && {
+        icon: 'calendar-clock',
+        message: t('seminars.notes.rescheduled', { time: describeInstant(seminar.previousStartsAt, locale) }),
+      },
+    overlap && {
+      icon: 'calendar-alert',
+      message: t('seminars.notes.overlap', { title: getLocalisedField(overlap, 'title', language) }),
+    },
+  ].filter(Boolean);
 }
 
 /** Returns the event that `platform.calendar.addEvent` takes. */
