@@ -26,7 +26,8 @@ Banyan MPF is running.
 
 ${loginLines.join('\n')}
 
-  The one-time code appears in this terminal and in the inbox. Ctrl+C stops everything.
+  The one-time code appears in this terminal and in the inbox.
+  "npm run dev:registry" completes submitted fund switches. Ctrl+C stops everything.
 `);
 }
 

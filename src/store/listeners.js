@@ -9,6 +9,11 @@ import { endSession } from './sessionThunks';
 import { languageSelected } from './settingsSlice';
 import { accessTokenRejected } from '../services/api';
 
+// Keeps a list that was scrolled far within the size limit of one cache entry.
+const MAX_STORED_PAGE_COUNT = 5;
+
+const limitPages = (data) => (data.pages ? { pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT) } : data);
+
 /** Options for the listener middleware's `startListening`. */
 export const LISTENERS = [
   { actionCreator: languageSelected, effect: ({ payload: language }) => i18n.changeLanguage(language) },
@@ -22,7 +27,7 @@ export const LISTENERS = [
     effect: ({ payload, meta }, { extra }) =>
       extra.responseCache.write(
         meta.arg.queryCacheKey,
-        { data: payload, fetchedAt: meta.fulfilledTimeStamp },
+        { data: limitPages(payload), fetchedAt: meta.fulfilledTimeStamp },
         meta.baseQueryMeta.offlineCache,
       ),
   },
