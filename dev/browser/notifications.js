@@ -8,7 +8,6 @@ const readState = (name) => JSON.parse(sessionStorage.getItem(`notifications:${n
 const writeState = (name, value) => sessionStorage.setItem(`notifications:${name}`, JSON.stringify(value));
 
 const readList = (listName) => readState(listName) ?? [];
-const describeList = (listName) => readList(listName).map(({ id, data }) => ({ id, data }));
 const readListWithout = (listName, id) => readList(listName).filter((notification) => notification.id !== id);
 const removeFromList = (listName, id) => writeState(listName, readListWithout(listName, id));
 const addToList = (listName, notification) =>
@@ -45,10 +44,9 @@ export const notifications = {
   setChannelName: async () => {},
   present: async (notification) => presentNotification(notification),
   schedule: async (notification) => addToList('scheduled', notification),
-  listScheduled: async () => describeList('scheduled'),
+  listScheduled: async () => readList('scheduled').map(({ id, data }) => ({ id, data })),
   cancel: async (id) => removeFromList('scheduled', id),
-  listPresented: async () => describeList('presented'),
-  dismiss: async (id) => removeFromList('presented', id),
+  dismissAll: async () => writeState('presented', []),
   addTapListener(listener) {
     function handleTap() {
       const notification = readState('tapped');

@@ -50,10 +50,7 @@ export const notifications = {
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
-  listPresented: async () =>
-    (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => describeRequest(request)),
-
-  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
   /** Calls `listener(data)` once per tap, including the tap that launched the app. Returns a function that unsubscribes. */
   addTapListener(listener) {

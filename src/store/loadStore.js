@@ -1,5 +1,6 @@
 import { matchLanguage } from '@banyan/domain/languages';
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import { persistStore } from 'redux-persist';
 
 import { LISTENERS } from './listeners';
@@ -12,6 +13,7 @@ import { writeStatusChanged } from './storageStatusSlice';
 import { api } from '../services/api';
 import { createServices } from '../services/createServices';
 import { ledgerApi } from '../services/ledgerService';
+import { createPushService } from '../services/pushService';
 
 async function createStore(platform) {
   const stateStorage = createStateStorage(platform.storage, (hasFailedWrites) =>
@@ -22,7 +24,13 @@ async function createStore(platform) {
       [slice.name]: await loadPersistedReducer(slice, stateStorage),
     })),
   );
-  const services = { ...createServices(platform), stateStorage };
+  const baseServices = createServices(platform);
+  const services = {
+    ...baseServices,
+    pushService: createPushService(baseServices),
+    stateStorage,
+    flushState: () => persistor.flush(),
+  };
   const listenerMiddleware = createListenerMiddleware({ extra: services });
   LISTENERS.forEach((listener) => listenerMiddleware.startListening(listener));
 
@@ -38,25 +46,52 @@ async function createStore(platform) {
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware, ledgerApi.middleware),
   });
-  await new Promise((resolve) => persistStore(store, null, resolve));
+  let persistor;
+  await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
 
   const language = selectLanguage(store.getState()) ?? matchLanguage(platform.locale.getLanguageTag());
   store.dispatch(languageSelected(language));
-  await store.dispatch(restoreSession());
   return store;
 }
 
-const storePromises = new WeakMap();
+/** Caches the promise of `load(platform)` unless it rejects. */
+function memoiseByPlatform(load) {
+  const promises = new WeakMap();
+  return (platform) => {
+    if (!promises.has(platform)) {
+      const promise = load(platform);
+      promises.set(platform, promise);
+      promise.catch(() => promises.delete(platform));
+    }
+    return promises.get(platform);
+  };
+}
+
+async function waitForForeground() {
+  if (AppState.currentState !== 'background') return;
+  await new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
 
 /**
- * Resolves to the store of `platform` with its stored state loaded. The screens and background tasks share it,
- * so each storage key has one writer. It rejects if a read fails, and the next call then tries again.
+ * As `loadStore`, without restoring the session. A locked iPhone cannot read the access token, so restoring it
+ * there would end a live session.
  */
-export function loadStore(platform) {
-  if (!storePromises.has(platform)) {
-    const storePromise = createStore(platform);
-    storePromises.set(platform, storePromise);
-    storePromise.catch(() => storePromises.delete(platform));
-  }
-  return storePromises.get(platform);
-}
+export const loadBackgroundStore = memoiseByPlatform(createStore);
+
+/**
+ * Resolves to the store of `platform` with its stored state and session loaded. The screens and background tasks
+ * share it, so each storage key has one writer. It rejects if a read fails, and the next call then tries again.
+ */
+export const loadStore = memoiseByPlatform(async (platform) => {
+  const store = await loadBackgroundStore(platform);
+  // iOS also mounts the root component when it launches the app for a background task.
+  await waitForForeground();
+  await store.dispatch(restoreSession());
+  return store;
+});
