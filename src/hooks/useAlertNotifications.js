@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { usePlatform } from './usePlatform';
+import { requestNotificationPermission } from '../store/notificationPermission';
+import { kindToggled, selectIsKindEnabled, selectPermission } from '../store/notificationsSlice';
+
+/**
+ * Returns `findEnableAction(permission?)`. Its result is the `{ label, onPress }` that switches notifications of
+ * price alerts on, or null if they are on. `permission` defaults to the stored one.
+ */
+export function useAlertNotifications() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { linking } = usePlatform();
+  const storedPermission = useSelector(selectPermission);
+  const isKindEnabled = useSelector((state) => selectIsKindEnabled(state, 'priceAlert'));
+
+  function findEnableAction(permission = storedPermission) {
+    if (permission === 'denied') return { label: t('notifications.settings'), onPress: linking.openSettings };
+    const label = t('notifications.turnOn');
+    if (permission !== 'granted') return { label, onPress: () => dispatch(requestNotificationPermission()) };
+    return isKindEnabled ? null : { label, onPress: () => dispatch(kindToggled('priceAlert')) };
+  }
+
+  return { findEnableAction };
+}
