@@ -1,0 +1,5 @@
+import { TextField } from '../Form/TextField';
+
+export function AmountField(fieldProps) {
+  return <TextField prefix="HK$" inputMode="decimal" {...fieldProps} />;
+}

@@ -1,0 +1,57 @@
+import { FormikProvider, useFormik } from 'formik';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, DiscardGuard, Screen } from '..';
+import { SubmitButton } from './SubmitButton';
+import { DeleteButton } from '../DeleteButton/DeleteButton';
+
+/**
+ * A screen that edits one record with the Formik fields in `children`.
+ *
+ * @param {Function} props.onSave Receives the values cast by `schema`. If it rejects, the form keeps its input.
+ * @param {object} [props.deleteButton] The props of the header's DeleteButton.
+ * @param {Function} props.onDone Leaves the screen after a save, whose result it receives, or a deletion.
+ */
+export function EditorScreen({ title, initialValues, schema, onSave, deleteButton, onDone, children }) {
+  const { t } = useTranslation();
+  const [completion, setCompletion] = useState(null);
+  const form = useFormik({
+    initialValues,
+    validationSchema: schema,
+    async onSubmit(values, { setStatus }) {
+      // The button stays on screen during the closing transition.
+      if (completion) return;
+      setStatus(undefined);
+      try {
+        setCompletion({ result: await onSave(schema.cast(values)) });
+      } catch (error) {
+        setStatus({ error });
+      }
+    },
+  });
+
+  async function deleteRecord() {
+    await deleteButton.onDelete();
+    setCompletion({});
+  }
+
+  // Navigation waits for the render that removes DiscardGuard.
+  const handleCompletion = useEffectEvent(() => onDone(completion.result));
+  useEffect(() => {
+    if (completion) handleCompletion();
+  }, [completion]);
+
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        title={title}
+        actions={deleteButton && <DeleteButton variant="header" {...deleteButton} onDelete={deleteRecord} />}
+        footer={<SubmitButton label={t('common.save')} />}
+      >
+        <Card>{children}</Card>
+      </Screen>
+      {!completion && <DiscardGuard />}
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import { useFormikContext } from 'formik';
+import { Keyboard } from 'react-native';
+
+import { AppText, Banner, Button } from '..';
+import { useLocale } from '../../hooks/useLocale';
+
+/** Submits a Formik form from a screen's footer. It reports invalid fields, which may be out of view, and `status.error`. */
+export function SubmitButton({ label }) {
+  const { t, describeError } = useLocale();
+  const { submitForm, submitCount, isSubmitting, isValid, status } = useFormikContext();
+
+  function handlePress() {
+    Keyboard.dismiss();
+    submitForm();
+  }
+
+  return (
+    <>
+      {status?.error && <Banner tone="error" message={describeError(status.error)} />}
+      {submitCount > 0 && !isValid && (
+        <AppText variant="caption" color="loss" align="center" aria-live="polite">
+          {t('planner.checkFields')}
+        </AppText>
+      )}
+      <Button label={label} isPending={isSubmitting} onPress={handlePress} />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  name: { flexShrink: 1 },
+  editButton: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+});
