@@ -1,3 +1,49 @@
-export function SwitchDetailScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { CancelSwitchButton } from './CancelSwitchButton';
+import { TargetsCard } from './TargetsCard';
+import { Banner, EmptyState, ResourceView, Screen } from '../../components';
+import { STATUS_APPEARANCES } from '../../components/SwitchSummary/statusAppearances';
+import { SwitchSummary } from '../../components/SwitchSummary/SwitchSummary';
+import { useFunds } from '../../hooks/useFunds';
+import { combineResources } from '../../hooks/useResource';
+import { useSwitch } from '../../hooks/useSwitches';
+
+export function SwitchDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { switchRef } = route.params;
+  const funds = useFunds();
+  const resource = combineResources(useSwitch(switchRef), funds);
+  const isUnknown = [400, 404].includes(resource.error?.status);
+
+  const renderSwitch = (fundSwitch) => (
+    <>
+      <Banner
+        {...STATUS_APPEARANCES[fundSwitch.status]}
+        title={t(`switches.statusTitles.${fundSwitch.status}`)}
+        message={t(`switches.statusMessages.${fundSwitch.status}`, { reason: fundSwitch.reason })}
+      />
+      <SwitchSummary fundSwitch={fundSwitch} />
+      <TargetsCard targets={fundSwitch.targets} funds={funds} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('switches.detail.title')}
+      resource={resource}
+      footer={resource.data?.status === 'Submitted' && <CancelSwitchButton switchRef={switchRef} />}
+    >
+      {isUnknown ? (
+        <EmptyState
+          icon="file-question-outline"
+          title={t('switches.detail.notFoundTitle')}
+          message={t('switches.detail.notFoundMessage')}
+          action={{ label: t('account.switchHistory'), onPress: () => navigation.popTo('SwitchHistory') }}
+        />
+      ) : (
+        <ResourceView resource={resource}>{renderSwitch}</ResourceView>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,57 @@
+import { isTargetPercent } from '@banyan/domain/switchRules';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { styles } from './styles';
+import { parsePercent } from './switchForm';
+import { AppText, Input, useFormField } from '../../components';
+
+const INPUT_WIDTH = 84;
+const MAX_TEXT_LENGTH = 8;
+
+/** `currentShares` is `[{ allocationName, percent }]`, for each allocation of the account that has the fund. */
+export function TargetRow({ fundId, currentShares, funds }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // One field holds every text, because Formik would read a dot or a bracket in a fund ID as a path.
+  const { value: percentTexts, setValue } = useFormField('percentTexts');
+  const isInvalid = !isTargetPercent(parsePercent(percentTexts[fundId]));
+  const fundName = funds.getFundName(fundId);
+  const { riskClass } = funds.findFund(fundId);
+  const detailLines = [
+    riskClass ? t('common.riskClass', { riskClass }) : t('common.notRated'),
+    ...currentShares.map(({ allocationName, percent }) =>
+      t(`switches.targets.current.${allocationName}`, { percent }),
+    ),
+  ];
+
+  return (
+    <View style={styles.targetRow}>
+      <View style={styles.inline}>
+        <View style={styles.fill}>
+          <AppText variant="label">{fundName}</AppText>
+          <AppText variant="caption" color="secondary">
+            {detailLines.join('\n')}
+          </AppText>
+        </View>
+        <Input
+          label={fundName}
+          value={percentTexts[fundId] ?? ''}
+          placeholder="0"
+          suffix="%"
+          inputMode="numeric"
+          enterKeyHint="done"
+          maxLength={MAX_TEXT_LENGTH}
+          isInvalid={isInvalid}
+          onChangeText={(text) => setValue({ ...percentTexts, [fundId]: text })}
+          style={{ width: INPUT_WIDTH * fontScale }}
+        />
+      </View>
+      {isInvalid && (
+        <AppText variant="caption" color="loss" role="alert" align="right">
+          {t('switches.targets.wholeNumber')}
+        </AppText>
+      )}
+    </View>
+  );
+}

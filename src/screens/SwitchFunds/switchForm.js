@@ -1,0 +1,24 @@
+import { parseDecimal } from '@banyan/domain/decimals';
+import { changesDirection, changesHoldings, omitZeroPercents } from '@banyan/domain/switchRules';
+
+/** Parses a percentage as typed, such as `５０％`. An empty field is 0, and text that is not a number is NaN. */
+export function parsePercent(text = '') {
+  const numberText = text.replace(/[%％]\s*$/, '').trim();
+  return numberText ? Number(parseDecimal(numberText) ?? NaN) : 0;
+}
+
+/** Returns the non-zero targets among `fundIds`, largest first. */
+export function buildTargets(fundIds, percentTexts) {
+  const targets = fundIds.map((fundId) => ({ fundId, percent: parsePercent(percentTexts[fundId]) }));
+  return omitZeroPercents(targets).sort((left, right) => right.percent - left.percent);
+}
+
+/** Returns the names of the account's allocations, `holdings` and `direction`, that a switch of `type` replaces. */
+export function listAllocationNames(type) {
+  return [changesHoldings(type) && 'holdings', changesDirection(type) && 'direction'].filter(Boolean);
+}
+
+/** Returns the percentage of `fundId` in `allocation`, or undefined. */
+export function findPercent(allocation, fundId) {
+  return allocation.find((item) => item.fundId === fundId)?.percent;
+}
