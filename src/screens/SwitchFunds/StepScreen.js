@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from './styles';
-import { AppText, Button, ProgressBar, Screen } from '../../components';
+import { AllocationBar, AppText, Button, Screen } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { COLORS } from '../../theme';
 
 export const STEP_NAMES = ['type', 'targets', 'review', 'reauthentication'];
 
@@ -15,7 +16,10 @@ export function StepScreen({ stepName, indicator, button, disabledReason, childr
   const { t } = useTranslation();
   const reason = useIsOnline() ? disabledReason : t('account.switchDisabled.offline');
   const stepNumber = STEP_NAMES.indexOf(stepName) + 1;
-  const progressLabel = t('switches.stepProgress', { stepNumber, stepCount: STEP_NAMES.length });
+  const segments = STEP_NAMES.map((_, index) => ({
+    value: 1,
+    color: index < stepNumber ? COLORS.gold : COLORS.onNavySurface,
+  }));
 
   return (
     <Screen
@@ -25,7 +29,7 @@ export function StepScreen({ stepName, indicator, button, disabledReason, childr
           <View style={styles.inline}>
             <View style={styles.fill}>
               <AppText variant="caption" color="onNavySecondary">
-                {progressLabel}
+                {t('switches.stepProgress', { stepNumber, stepCount: STEP_NAMES.length })}
               </AppText>
               <AppText variant="heading" color="onNavy" role="heading" aria-level={2}>
                 {t(`switches.${stepName}.title`)}
@@ -33,7 +37,7 @@ export function StepScreen({ stepName, indicator, button, disabledReason, childr
             </View>
             {indicator}
           </View>
-          <ProgressBar label={progressLabel} percent={(100 * stepNumber) / STEP_NAMES.length} />
+          <AllocationBar segments={segments} />
         </View>
       }
       footer={

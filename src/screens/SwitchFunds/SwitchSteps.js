@@ -11,20 +11,20 @@ import { TypeStep } from './TypeStep';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Returns `[stepName, goToNextStep]`. The header's and the system's Back go to the previous step. */
-function useSteps() {
+/** Returns `[stepName, goToNextStep]`, never past `lastStepName`. Any Back action goes to the previous step. */
+function useSteps(lastStepName) {
   const navigation = useNavigation();
-  const [stepIndex, setStepIndex] = useState(0);
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const stepIndex = Math.min(requestedIndex, STEP_NAMES.indexOf(lastStepName));
   usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setStepIndex(stepIndex - 1);
+    if (BACK_ACTION_TYPES.includes(action.type)) setRequestedIndex(stepIndex - 1);
     else navigation.dispatch(action);
   });
-  return [STEP_NAMES[stepIndex], () => setStepIndex(stepIndex + 1)];
+  return [STEP_NAMES[stepIndex], () => setRequestedIndex(stepIndex + 1)];
 }
 
 /** Holds the member's choices across the four steps. `accounts` is not empty. */
 export function SwitchSteps({ accounts, initialAccountNo, funds, pendingSwitches, onSubmitted }) {
-  const [stepName, onNext] = useSteps();
   const [accountNo, setAccountNo] = useState(initialAccountNo);
   const [type, setType] = useState(null);
   const [acknowledgedJson, setAcknowledgedJson] = useState(null);
@@ -39,8 +39,10 @@ export function SwitchSteps({ accounts, initialAccountNo, funds, pendingSwitches
     type,
     targets: buildTargets(schemeFundIds, percentTexts),
   };
-  // The tick box applies to one exact instruction, so any later edit clears it.
+  // The tick box applies to one exact instruction, so an edit, or a refresh that removes its account, clears it.
   const instructionJson = JSON.stringify(instruction);
+  const isAcknowledged = acknowledgedJson === instructionJson;
+  const [stepName, onNext] = useSteps(isAcknowledged ? 'reauthentication' : 'review');
   const stepProps = { account, instruction, funds, onNext };
 
   switch (stepName) {
@@ -60,7 +62,7 @@ export function SwitchSteps({ accounts, initialAccountNo, funds, pendingSwitches
       return (
         <ReviewStep
           {...stepProps}
-          isAcknowledged={acknowledgedJson === instructionJson}
+          isAcknowledged={isAcknowledged}
           onAcknowledgedChange={(isChecked) => setAcknowledgedJson(isChecked ? instructionJson : null)}
         />
       );

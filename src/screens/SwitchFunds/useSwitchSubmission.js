@@ -1,19 +1,19 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBiometricCredential } from '../../hooks/useBiometricCredential';
+import { useLocale } from '../../hooks/useLocale';
 import { usePlatform } from '../../hooks/usePlatform';
 import { submitSwitch } from '../../services/switchService';
 
 /**
- * Returns `{ run, isPending, error, isBiometricEnabled }`. `run({ otpCode })` submits `instruction` with a code,
- * and `run()` after a biometric check. Every attempt has the same idempotency key, so a retry after a lost
- * response receives the first attempt's reference.
+ * Returns `{ run, isPending, error, isBiometricEnabled }`. `run` submits `instruction`: with a code as the
+ * code form's `onSubmit`, or after a biometric check without arguments. Every attempt has the same idempotency
+ * key, so a retry after a lost response receives the first attempt's reference.
  */
 export function useSwitchSubmission(instruction, onSubmitted) {
-  const { t } = useTranslation();
+  const { t, describeError } = useLocale();
   const dispatch = useDispatch();
   const { crypto, haptics } = usePlatform();
   const biometrics = useBiometricCredential();
@@ -29,11 +29,23 @@ export function useSwitchSubmission(instruction, onSubmitted) {
     return {};
   }
 
-  const action = useAsyncAction(async (codeValues) => {
-    if (codeValues) return sendInstruction({ method: 'otp', otpCode: codeValues.otpCode });
+  async function submitWithCode({ otpCode }, { setFieldError }) {
+    const { error } = await sendInstruction({ method: 'otp', otpCode });
+    if (error?.status !== 403) return { error };
+    setFieldError('otpCode', {
+      key: 'switches.reauthentication.codeRefusal',
+      values: { reason: describeError(error) },
+    });
+    return {};
+  }
+
+  async function submitWithBiometrics() {
     const { credential, error } = await biometrics.readCredential(t('switches.reauthentication.prompt'));
     return credential ? sendInstruction({ method: 'biometric', credential }) : { error };
-  });
+  }
 
+  const action = useAsyncAction((values, form) =>
+    values ? submitWithCode(values, form) : submitWithBiometrics(),
+  );
   return { ...action, isBiometricEnabled: biometrics.isEnabled };
 }
