@@ -30,8 +30,12 @@ export function describeInstant(instant, locale) {
 /** Returns "19:00–20:30". An end on a later day has its date. */
 export function describeHours({ startsAt, endsAt }, locale) {
   const format = (instant, patternName) => formatBusinessTime(instant, locale, patternName);
-  const endPatternName = format(startsAt, 'date') === format(endsAt, 'date') ? 'time' : 'dateTime';
-  return labelTimeZone(`${format(startsAt, 'time')}–${format(endsAt, endPatternName)}`, startsAt, locale);
+  const startTime = format(startsAt, 'time');
+  const hours =
+    format(startsAt, 'date') === format(endsAt, 'date')
+      ? `${startTime}–${format(endsAt, 'time')}`
+      : locale.t('seminars.multiDayHours', { startTime, endTime: format(endsAt, 'dateTime') });
+  return labelTimeZone(hours, startsAt, locale);
 }
 
 export function describeSchedule(seminar, locale) {

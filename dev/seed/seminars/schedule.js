@@ -4,17 +4,17 @@ const { longHistory, newJoiner, defaultStrategy, largeBalance } = TEST_LOGINS;
 
 const CENTRAL = {
   online: false,
-  venue_en: '18/F, 100 Queen’s Road Central, Central',
+  venue_en: '18/F, 100 Queen’s Road Central',
   venue_zh: '中環皇后大道中100號18樓',
 };
 const KWUN_TONG = {
   online: false,
-  venue_en: '6/F, 388 Kwun Tong Road, Kwun Tong',
+  venue_en: '6/F, 388 Kwun Tong Road',
   venue_zh: '觀塘觀塘道388號6樓',
 };
 const ONLINE = { online: true };
 
-const STRATEGIST = { speaker: 'Dr Winnie Cheung 張穎怡博士', spoken_language: 'cantonese' };
+const STRATEGIST = { speaker: 'Winnie Cheung 張穎怡', spoken_language: 'cantonese' };
 const PLANNER = { speaker: 'Raymond Kwok 郭偉文', spoken_language: 'cantonese' };
 const EDUCATOR = { speaker: 'Priya Nair', spoken_language: 'english' };
 const ANALYST = { speaker: 'Li Xiaowen 李曉雯', spoken_language: 'putonghua' };

@@ -62,13 +62,13 @@ export async function lockSeminar(client, seminarId) {
   return rows[0];
 }
 
-/** Registers the first `seatCount` of `memberIds` who have no seat, and resolves to the new registrations. */
+/** Registers the first `seatCount` of `memberIds` who are neither registered nor waiting. Resolves to those. */
 export async function insertRegistrations(client, { seminarId, memberIds, seatCount, now }) {
   const { rows } = await client.query({
     name: 'insertRegistrations',
     text: `INSERT INTO seminar_registrations (seminar_id, member_id, created_at)
            SELECT $1, member.id, $4 FROM unnest($2::text[]) WITH ORDINALITY member (id, position)
-           WHERE NOT EXISTS (SELECT FROM seminar_registrations WHERE (member_id, seminar_id) = (member.id, $1))
+           WHERE NOT EXISTS (SELECT FROM seminar_participants WHERE (member_id, seminar_id) = (member.id, $1))
            ORDER BY position LIMIT $3
            RETURNING ${REGISTRATION_COLUMNS}`,
     values: [seminarId, memberIds, seatCount, now],

@@ -63,7 +63,8 @@ const ACTIONS = {
   unregister: {
     phases: ['open', 'closed', 'cancelled'],
     apply: releaseSeats,
-    isSatisfied: ({ registered }) => !registered,
+    // A waiting member has no seat to release, and can receive one that the same batch releases.
+    isSatisfied: ({ registered }, phase) => !registered || phase === 'open',
   },
   joinWaitlist: {
     phases: ['open'],

@@ -1,9 +1,14 @@
 import { getLocalisedField } from '@banyan/domain/languages';
 
+const LIST_START = Buffer.from('{"items":[');
+const LIST_END = Buffer.from(']}');
+
+const findParticipant = ({ participants }, memberId) =>
+  participants?.find((participant) => participant.memberId === memberId);
+
 /** Returns `{ registered, confirmationCode, waitlistPosition }` of `memberId` in a row of queries.js. */
-export function getParticipation({ participants }, memberId) {
-  const { confirmationCode = null, waitlistPosition = null } =
-    participants?.find((participant) => participant.memberId === memberId) ?? {};
+export function getParticipation(row, memberId) {
+  const { confirmationCode = null, waitlistPosition = null } = findParticipant(row, memberId) ?? {};
   return { registered: confirmationCode !== null, confirmationCode, waitlistPosition };
 }
 
@@ -19,18 +24,19 @@ export function formatSeminar(row, { memberId, language }) {
 }
 
 /**
- * Returns a function from a member ID to the JSON list of `rows`. A seminar that a member has no part in looks
- * the same to all such members, so it is serialised once.
+ * Returns a function from a member ID to the JSON list of `rows`, as a Buffer. A seminar is the same for every
+ * member who is not among its participants, so that form is serialised once.
  */
 export function createListSerialiser(rows, language) {
-  const serialiseRow = (row, memberId) => JSON.stringify(formatSeminar(row, { memberId, language }));
+  const serialiseItem = (index, memberId) =>
+    Buffer.from((index > 0 ? ',' : '') + JSON.stringify(formatSeminar(rows[index], { memberId, language })));
   const sharedItems = [];
   return (memberId) => {
     const items = rows.map((row, index) =>
-      row.participants?.some((participant) => participant.memberId === memberId)
-        ? serialiseRow(row, memberId)
-        : (sharedItems[index] ??= serialiseRow(row, null)),
+      findParticipant(row, memberId)
+        ? serialiseItem(index, memberId)
+        : (sharedItems[index] ??= serialiseItem(index, null)),
     );
-    return `{"items":[${items}]}`;
+    return Buffer.concat([LIST_START, ...items, LIST_END]);
   };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 
 import { insertMembers, insertRows } from '../../testing/insertRows.js';
-import { importSeminar, REGISTRATION_OPEN_TIME } from '../../testing/seminarFixtures.js';
+import { importSeminar, REGISTRATION_OPEN_TIME, requestSeats } from '../../testing/seminarFixtures.js';
 import { registerDevice } from '../../testing/testDevices.js';
 import { startTestServer } from '../../testing/testServer.js';
 
@@ -18,10 +18,6 @@ describe('seminar routes', () => {
   async function sendRequest(memberId, method, path, expectedStatus = 200) {
     const client = await server.signIn(memberId);
     return (await client[method](path).expect(expectedStatus)).body;
-  }
-
-  async function joinWaitlist(seminarId, memberIds) {
-    for (const memberId of memberIds) await sendRequest(memberId, 'put', `/seminars/${seminarId}/waitlist`);
   }
 
   it('lists seminars until they end, and keeps past ones among the registrations', async () => {
@@ -83,7 +79,7 @@ describe('seminar routes', () => {
   it('gives the join link only to registered members, also when their requests share a query', async () => {
     const joinUrl = 'https://webinar.banyan.example/secret';
     await importSeminar(server, 'online', { online: 'yes', join_url: joinUrl, capacity: 1 });
-    await joinWaitlist('online', ['A', 'B']);
+    await requestSeats(server, 'online', ['A', 'B']);
     const memberIds = [...'CABCABACB'];
     const clients = await Promise.all(memberIds.map((memberId) => server.signIn(memberId)));
     for (const path of ['/seminars', '/seminars/online', '/seminar-registrations']) {
@@ -99,7 +95,7 @@ describe('seminar routes', () => {
   it('gives a released seat to the first waiting member and notifies that member', async () => {
     await importSeminar(server, 'queue', { capacity: 1 });
     const device = await registerDevice(server, { memberId: 'C', language: 'zh-Hant' });
-    await joinWaitlist('queue', ['A', 'B', 'C', 'D']);
+    await requestSeats(server, 'queue', ['A', 'B', 'C', 'D']);
     assert.equal((await sendRequest('C', 'put', '/seminars/queue/waitlist')).waitlistPosition, 2);
     assert.equal((await sendRequest('B', 'delete', '/seminars/queue/waitlist')).waitlistPosition, null);
     assert.equal((await sendRequest('A', 'delete', '/seminars/queue/registration')).seatsLeft, 0);
@@ -119,7 +115,7 @@ describe('seminar routes', () => {
 
   it('closes at the deadline, promotes nobody after it, and refuses cancellation from the start', async () => {
     await importSeminar(server, 'phases', { registration_closes_at: '2027-03-09 18:00' });
-    await joinWaitlist('phases', ['A', 'B', 'C']);
+    await requestSeats(server, 'phases', ['A', 'B', 'C']);
     const path = '/seminars/phases/registration';
     server.clock.setTime('2027-03-09T10:00:00Z');
     assert.equal((await sendRequest('A', 'delete', path)).seatsLeft, 1);

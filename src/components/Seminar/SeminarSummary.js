@@ -20,7 +20,7 @@ function DateTile({ startsAt, isInactive, hasMonth }) {
   const locale = useLocale();
   const color = isInactive ? 'secondary' : 'navyDark';
   return (
-    <View style={[styles.dateTile, isInactive && styles.inactiveDateTile]}>
+    <View style={[styles.dateTile, isInactive && styles.inactiveDateTile, hasMonth && styles.monthFirst]}>
       <AppText variant="title" color={color}>
         {getDayOfMonth(startsAt)}
       </AppText>
@@ -31,13 +31,17 @@ function DateTile({ startsAt, isInactive, hasMonth }) {
   );
 }
 
+function describeHoursAndLanguage(seminar, locale) {
+  const { spokenLanguage } = seminar;
+  const hours = describeHours(seminar, locale);
+  return spokenLanguage ? `${hours} · ${locale.t(`seminars.spokenLanguages.${spokenLanguage}`)}` : hours;
+}
+
 /** What, when and where, as a link to the seminar. Under a month's heading, the day of the month is enough. */
 export function SeminarSummary({ seminar, phase, hasMonthHeading }) {
   const locale = useLocale();
   const navigation = useNavigation();
-  const time = (hasMonthHeading ? describeHours : describeSchedule)(seminar, locale);
-  const spokenLanguage =
-    seminar.spokenLanguage && locale.t(`seminars.spokenLanguages.${seminar.spokenLanguage}`);
+  const timeLine = (hasMonthHeading ? describeHoursAndLanguage : describeSchedule)(seminar, locale);
   return (
     <Touchable
       style={styles.summary}
@@ -46,7 +50,7 @@ export function SeminarSummary({ seminar, phase, hasMonthHeading }) {
       <DateTile startsAt={seminar.startsAt} isInactive={isOver(phase)} hasMonth={!hasMonthHeading} />
       <View style={styles.summaryText}>
         <AppText variant="strong">{locale.localiseField(seminar, 'title')}</AppText>
-        <IconLine icon="clock-outline">{[time, spokenLanguage].filter(Boolean).join(' · ')}</IconLine>
+        <IconLine icon="clock-outline">{timeLine}</IconLine>
         <IconLine icon={seminar.online ? 'video-outline' : 'map-marker-outline'}>
           {describeVenue(seminar, locale)}
         </IconLine>

@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     backgroundColor: COLORS.goldTint,
   },
   inactiveDateTile: { backgroundColor: COLORS.tile },
+  monthFirst: { flexDirection: 'column-reverse' },
   iconLine: { flexDirection: 'row', gap: SPACING.xs },
   lineIcon: { marginTop: 1 },
   lineText: { flexShrink: 1 },

@@ -19,7 +19,7 @@ function VenueRow({ seminar }) {
       <ListRow
         icon={seminar.online ? 'video-outline' : 'map-marker-outline'}
         title={describeVenue(seminar, locale)}
-        subtitle={seminar.online && t('seminars.detail.onlineHint')}
+        subtitle={seminar.online && !seminar.registered && t('seminars.detail.onlineHint')}
       />
       {address && (
         <TextButton
