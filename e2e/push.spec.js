@@ -7,8 +7,12 @@ import {
   waitForNotification,
 } from './support/notifications.js';
 import { enqueueMessage } from '../server/src/notifications/outbox.js';
+import { spawnServer } from '../server/testing/childProcesses.js';
 
 const MEMBER = TEST_LOGINS.newJoiner;
+
+// Above the app's longest backoff delay.
+const RECONNECTION_TIMEOUT_MS = 90_000;
 
 async function readDevice(server) {
   const { rows } = await server.pool.query(
@@ -124,4 +128,34 @@ test('the settings show the permission, and the server follows the language and 
   await expect(app.getByText('通知已關閉')).toBeVisible();
   await expect(app.getButton('前往手機設定')).toBeVisible();
   await app.auditScreen('notifications-denied-zh');
+});
+
+test('a message committed before the server is killed arrives after its restart, and the app reconnects', async ({
+  app,
+  server,
+}) => {
+  let apiProcess = await spawnServer(server.environment);
+  const { url } = apiProcess;
+  let signalCount = 0;
+  app.page.on('websocket', (socket) => socket.on('framereceived', () => signalCount++));
+  try {
+    app.server = { ...server, url };
+    await setNotificationPermission(app, 'granted');
+    await app.open('/me', { member: MEMBER });
+    await expect.poll(() => signalCount).toBeGreaterThan(0);
+
+    // A suspended process cannot deliver the message before it is killed.
+    process.kill(apiProcess.pid, 'SIGSTOP');
+    await sendSwitchMessage(server, 'Completed');
+    await apiProcess.stop('SIGKILL');
+    expect(await listPresentedNotifications(app)).toEqual([]);
+
+    signalCount = 0;
+    apiProcess = await spawnServer({ ...server.environment, PORT: new URL(url).port });
+    await expect.poll(() => signalCount, { timeout: RECONNECTION_TIMEOUT_MS }).toBeGreaterThan(0);
+    await waitForAcknowledgements(server);
+    expect(await listPresentedNotifications(app)).toMatchObject([{ title: 'Your fund switch is completed' }]);
+  } finally {
+    await apiProcess.stop('SIGKILL');
+  }
 });
