@@ -1,11 +1,27 @@
 import { api } from './api';
 
-export const { getFunds } = api.enhanceEndpoints({ addTagTypes: ['Funds'] }).injectEndpoints({
-  endpoints: (build) => ({
-    getFunds: build.query({
-      query: () => ({ url: '/funds' }),
-      providesTags: ['Funds'],
-      extraOptions: { offlineCache: { scope: 'public', isPinned: true } },
+const getFundPath = (fundId) => `/funds/${encodeURIComponent(fundId)}`;
+
+export const { getFunds, getFund, getFundPrices } = api
+  .enhanceEndpoints({ addTagTypes: ['Funds'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getFunds: build.query({
+        query: () => ({ url: '/funds' }),
+        providesTags: ['Funds'],
+        extraOptions: { offlineCache: { scope: 'public', isPinned: true } },
+      }),
+
+      getFund: build.query({
+        query: (fundId) => ({ url: getFundPath(fundId) }),
+        providesTags: ['Funds'],
+        extraOptions: { offlineCache: { scope: 'public' } },
+      }),
+
+      getFundPrices: build.query({
+        query: ({ fundId, range }) => ({ url: `${getFundPath(fundId)}/prices`, params: { range } }),
+        providesTags: ['Funds'],
+        extraOptions: { offlineCache: { scope: 'public' } },
+      }),
     }),
-  }),
-}).endpoints;
+  }).endpoints;

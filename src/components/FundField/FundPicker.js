@@ -14,12 +14,14 @@ import { describeRiskClass, joinCaption } from '../../utils/fundLabels';
 import { groupByScheme, searchByName } from '../../utils/fundSearch';
 import { FundsEmptyState } from '../FundsEmptyState/FundsEmptyState';
 import { SearchField } from '../SearchField/SearchField';
+import { useScrollReset } from '../SearchField/useScrollReset';
 
 /** A full-screen fund list, open while it is mounted. Its search field is at the top, clear of the keyboard. */
 export function FundPicker({ funds, fundId, onSelect, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
+  const listRef = useScrollReset(query);
   const rows = groupByScheme(searchByName(funds.data?.items ?? [], query), funds.getSchemeName).flatMap(
     ({ title, items }) => [{ title }, ...items.map((fund) => ({ fund }))],
   );
@@ -60,6 +62,7 @@ export function FundPicker({ funds, fundId, onSelect, onClose }) {
           </View>
         </LinearGradient>
         <FlashList
+          ref={listRef}
           data={rows}
           renderItem={renderRow}
           keyExtractor={({ title, fund }) => fund?.id ?? `heading:${title}`}

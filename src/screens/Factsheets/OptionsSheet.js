@@ -1,0 +1,13 @@
+import { Sheet } from '../../components';
+import { FactsheetPanel } from '../../components/FactsheetPanel/FactsheetPanel';
+import { useResource } from '../../hooks/useResource';
+import { getFund } from '../../services/fundService';
+
+export function OptionsSheet({ fund, funds, onClose }) {
+  const detail = useResource(getFund, fund.id);
+  return (
+    <Sheet title={funds.getFundName(fund.id)} onClose={onClose}>
+      <FactsheetPanel fund={{ ...detail.data, ...fund }} funds={funds} />
+    </Sheet>
+  );
+}
