@@ -2,6 +2,7 @@ import { isFulfilled } from '@reduxjs/toolkit';
 
 import { i18n } from '../locales';
 import { BIOMETRIC_LISTENERS } from './biometricListeners';
+import { FACTSHEET_LISTENERS } from './factsheetListeners';
 import { NOTIFICATION_LISTENERS } from './notificationListeners';
 import { SEMINAR_LISTENERS } from './seminarListeners';
 import { sessionEnded } from './sessionSlice';
@@ -32,6 +33,7 @@ export const LISTENERS = [
       ),
   },
   ...BIOMETRIC_LISTENERS,
+  ...FACTSHEET_LISTENERS,
   ...NOTIFICATION_LISTENERS,
   ...SEMINAR_LISTENERS,
 ];

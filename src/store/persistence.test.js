@@ -25,6 +25,14 @@ test('a rejected read writes nothing, and the next attempt loads the stored stat
   expect(selectAreAmountsHidden((await loadStore(platform)).getState())).toBe(true);
 });
 
+test('a stored key that reads as absent is a failure, not a new installation', async () => {
+  const platform = await createPlatformWithHiddenAmounts();
+  platform.storage.getItem.mockResolvedValue(null);
+  await expect(loadStore(platform)).rejects.toThrow('returned no value');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(platform.storage.setItem).not.toHaveBeenCalled();
+});
+
 test('a read that takes 6 s loads the stored state', async () => {
   const platform = await createPlatformWithHiddenAmounts();
   platform.storage.getItem.mockImplementation(

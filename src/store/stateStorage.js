@@ -1,5 +1,21 @@
 import { createSerialQueue } from '../utils/serialQueue';
 
+const launchKeysByStorage = new WeakMap();
+
+/** After a failed read, AsyncStorage on iOS reports the key as absent. For a key listed at launch, that rejects. */
+async function readItem(storage, key) {
+  if (!launchKeysByStorage.has(storage)) {
+    const keysPromise = storage.getAllKeys();
+    launchKeysByStorage.set(storage, keysPromise);
+    keysPromise.catch(() => launchKeysByStorage.delete(storage));
+  }
+  const launchKeys = await launchKeysByStorage.get(storage);
+  const value = await storage.getItem(key);
+  if (value === null && launchKeys.includes(key))
+    throw new Error(`storage lists key=${key} but returned no value`);
+  return value;
+}
+
 /**
  * Wraps `storage` as redux-persist's storage engine. It keeps the latest value of each key whose write failed,
  * for `retryFailedWrites`, and calls `onStatusChange(hasFailedWrites)` when that set empties or fills.
@@ -21,7 +37,7 @@ export function createStateStorage(storage, onStatusChange) {
   }
 
   return {
-    getItem: (key) => storage.getItem(key),
+    getItem: (key) => readItem(storage, key),
     setItem: (key, value) => enqueue(() => writeItem(key, value)),
     retryFailedWrites: () =>
       enqueue(async () => {
