@@ -7,7 +7,7 @@ import { Banner } from '../Banner/Banner';
 import { Button } from '../Button/Button';
 
 /** Opens the hosted sign-in page, and shows a failure with Retry. */
-export function SignInButton() {
+export function SignInButton({ variant }) {
   const { t, describeError } = useLocale();
   const dispatch = useDispatch();
   const { run, isPending, error } = useAsyncAction(() => dispatch(signIn()));
@@ -20,7 +20,7 @@ export function SignInButton() {
           action={{ label: t('common.retry'), onPress: run }}
         />
       )}
-      <Button label={t('session.signIn')} isPending={isPending} onPress={run} />
+      <Button variant={variant} label={t('session.signIn')} isPending={isPending} onPress={run} />
     </>
   );
 }
