@@ -19,13 +19,15 @@ export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
   const [isOtpRequired, setIsOtpRequired] = useState(false);
   const [error, setError] = useState(null);
 
-  async function submitEnrolment({ otpCode }, { resetForm }) {
+  async function submitEnrolment({ otpCode }, { resetForm, setFieldError }) {
     setError(null);
     const promptMessage = t('biometrics.enrolment.prompt');
     const result = await dispatch(enableBiometrics({ otpCode: otpCode || undefined, promptMessage }));
     if (result.error?.code === 'otpRequired') {
       resetForm();
       setIsOtpRequired(true);
+    } else if (result.error?.code.startsWith('otp')) {
+      setFieldError('otpCode', { key: 'biometrics.otp.refusal', values: { reason: result.error.reason } });
     } else if (result.error) {
       setError(result.error);
     } else if (result.isCancelled) {
@@ -44,6 +46,11 @@ export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
     onSubmit: submitEnrolment,
   });
 
+  function cancelEnrolment() {
+    // An enrolment in progress would otherwise complete after the member declined it.
+    if (!form.isSubmitting) onCancel();
+  }
+
   return (
     <ConfirmDialog
       title={t(`biometrics.methods.${method}.offer`)}
@@ -54,7 +61,7 @@ export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
         onPress: form.submitForm,
       }}
       cancelLabel={cancelLabel}
-      onCancel={onCancel}
+      onCancel={cancelEnrolment}
     >
       {isOtpRequired ? (
         <FormikProvider value={form}>
