@@ -64,8 +64,8 @@ const ILLUSTRATIONS = {
   savings: [
     NAVY,
     [NAVY_DARK, formatRectangle(0, 380, WIDTH, 70)],
-    [GOLD_DARK, formatCoins(150, 2) + formatCoins(426, 6)],
-    [GOLD, formatCoins(288, 4) + formatCoins(564, 9)],
+    [GOLD_DARK, formatCoins(150, 2) + formatCoins(426, 6), 26],
+    [GOLD, formatCoins(288, 4) + formatCoins(564, 9), 26],
   ],
   shield: [
     TINT,

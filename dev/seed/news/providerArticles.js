@@ -76,7 +76,6 @@ export const PROVIDER_ARTICLES = [
   {
     id: 'default-strategy',
     ageInDays: 31,
-    illustration: 'allocation',
     en: [
       'Turning 50 on the Default Investment Strategy',
       'From age 50, part of your savings moves each year from the Core Accumulation Fund to the Age 65 Plus Fund. The move is complete at 64.',
