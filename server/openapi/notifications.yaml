@@ -99,5 +99,7 @@ schemas:
         description: Identifies what the message concerns. A price alert's includes alertId and fundId.
       silent:
         type: boolean
-        description: The user switched this kind off. The app processes the message and does not present it.
+        description: >-
+          The app processes the message and does not present it, because the user switched this kind off or the
+          message reports the member's own action.
       createdAt: { type: string, format: date-time }

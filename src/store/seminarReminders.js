@@ -32,7 +32,7 @@ export const replaceReminders =
 
 /** Corrects the reminders and the stored registration from a push message's `payload`. It needs no session. */
 export const applySeminarMessage =
-  ({ seminarId, event, revision, ...fields }) =>
+  ({ seminarId, event, revision, isSilent, ...fields }) =>
   async (dispatch) => {
     const seminar = { ...fields, id: seminarId };
     await Promise.all([

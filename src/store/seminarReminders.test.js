@@ -36,7 +36,10 @@ async function startApp(registrations, handlers) {
   }
   await dispatch(startSession({}));
   await dispatch(getSeminarRegistrations.initiate(undefined, { subscribe: false }));
-  const listReminders = () => [...scheduled.values()].map(({ title, date }) => [title, date.toISOString()]);
+  const listReminders = () =>
+    [...scheduled.values()]
+      .sort((first, second) => first.date - second.date)
+      .map(({ title, date }) => [title, date.toISOString()]);
   return { platform, requests, dispatch, listReminders };
 }
 

@@ -20,14 +20,14 @@ const MESSAGE_PAGE_SIZE = 100;
 const NEW_DEVICE_LIMIT = { name: 'newDevicesPerAddress', maxCount: 1000, window: { hours: 1 } };
 
 function formatMessage({ id, kind, payload, createdAt }, { language, enabledKinds }) {
-  const { title, body } = MESSAGE_RENDERERS[kind].renderMessage(payload, language);
+  const { title, body, isSilent } = MESSAGE_RENDERERS[kind].renderMessage(payload, language);
   return {
     id,
     kind,
     title,
     body,
     payload,
-    silent: !enabledKinds.includes(kind),
+    silent: isSilent || !enabledKinds.includes(kind),
     createdAt: createdAt.toISOString(),
   };
 }

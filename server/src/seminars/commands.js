@@ -36,7 +36,7 @@ function describeParticipation({ confirmationCode, waitlistPosition }) {
 async function serveHotlineRequest({ pool, clock }, { seminarId, memberId, command, chooseAction }) {
   await assertRowExists(pool, 'seminars', seminarId);
   await assertRowExists(pool, 'members', memberId);
-  const request = { seminarId, memberIds: [memberId], sendPush: true, clock };
+  const request = { seminarId, memberIds: [memberId], clock };
   const outcome = await runInTransaction(pool, async (client) => {
     await lockSeminar(client, seminarId);
     const previous = getParticipation(await findSeminar(client, request), memberId);

@@ -30,7 +30,11 @@ function renderMessage(payload, language) {
   const text = MESSAGE_TEXT[language];
   const [heading, sentence] = text.events[payload.event];
   const { seminar, time, venue } = describeSeminar(payload, language);
-  return { title: text.formatField(heading, seminar), body: `${sentence}\n${time} · ${venue}` };
+  return {
+    title: text.formatField(heading, seminar),
+    body: `${sentence}\n${time} · ${venue}`,
+    isSilent: payload.isSilent,
+  };
 }
 
 function renderEmail(email) {

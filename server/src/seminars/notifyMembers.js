@@ -13,19 +13,19 @@ function buildPayload({ id, joinUrl, ...seminar }, event, confirmationCode) {
 
 /**
  * Writes an outbox message about `event` for each of `participants`, `[{ memberId, confirmationCode }]`, in one
- * statement. `seminar` is a result of `lockSeminar`. Every message goes by email.
+ * statement. `seminar` is a result of `lockSeminar`. Every message also goes by email.
  */
-export async function notifyMembers(client, { seminar, event, participants, sendPush = true, now }) {
+export async function notifyMembers(client, { seminar, event, participants, isSilent, now }) {
   if (participants.length === 0) return;
   const messages = participants.map(({ memberId, confirmationCode }) => ({
     member_id: memberId,
-    payload: buildPayload(seminar, event, confirmationCode),
+    payload: { ...buildPayload(seminar, event, confirmationCode), isSilent },
   }));
   await client.query({
     name: 'insertSeminarMessages',
-    text: `INSERT INTO outbox_messages (kind, member_id, payload, send_push, send_email, created_at)
-           SELECT 'seminar', member_id, payload, $2, true, $3
+    text: `INSERT INTO outbox_messages (kind, member_id, payload, send_email, created_at)
+           SELECT 'seminar', member_id, payload, true, $2
            FROM jsonb_to_recordset($1) AS message (member_id text, payload jsonb)`,
-    values: [JSON.stringify(messages), sendPush, now],
+    values: [JSON.stringify(messages), now],
   });
 }

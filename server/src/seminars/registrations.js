@@ -85,15 +85,15 @@ const ACTIONS = {
 
 /**
  * Applies `action`, a key of ACTIONS, for `memberIds` in their order, in the transaction of `client`.
- * `sendPush` tells those members by push message as well as by email.
+ * With `isSilent`, their phones apply the resulting push message without showing it.
  * Resolves to `getResult(memberId)`, which returns the updated seminar row or throws that member's refusal.
  */
-export async function changeRegistrations(client, { action, seminarId, memberIds, sendPush, clock }) {
+export async function changeRegistrations(client, { action, seminarId, memberIds, isSilent, clock }) {
   const seminar = await lockSeminar(client, seminarId);
   if (!seminar) throw new ApiError('notFound');
   const now = clock.now();
   const phase = getSeminarPhase(seminar, now);
-  const change = { seminar, seminarId, memberIds: [...new Set(memberIds)], sendPush, now };
+  const change = { seminar, seminarId, memberIds: [...new Set(memberIds)], isSilent, now };
   const { phases, apply, isSatisfied } = ACTIONS[action];
   if (phases.includes(phase)) await apply(client, change);
 

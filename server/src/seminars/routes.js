@@ -30,7 +30,7 @@ function createListHandler({ pool, clock }) {
 function createChangeHandler({ pool, clock }, action) {
   const enqueueChange = createBatchQueue((seminarId, memberIds) =>
     runInTransaction(pool, (client) =>
-      changeRegistrations(client, { action, seminarId, memberIds, sendPush: false, clock }),
+      changeRegistrations(client, { action, seminarId, memberIds, isSilent: true, clock }),
     ),
   );
   return async (request, response) => {

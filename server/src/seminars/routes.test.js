@@ -113,6 +113,23 @@ describe('seminar routes', () => {
     );
   });
 
+  it("tells a member's phones silently of the member's own changes", async () => {
+    await importSeminar(server, 'silent');
+    const device = await registerDevice(server, { memberId: 'A' });
+    for (const method of ['put', 'put', 'delete'])
+      await sendRequest('A', method, '/seminars/silent/registration');
+    assert.deepEqual(
+      (await device.listMessages()).map(({ silent, payload }) => ({
+        silent,
+        registered: payload.registered,
+      })),
+      [
+        { silent: true, registered: true },
+        { silent: true, registered: false },
+      ],
+    );
+  });
+
   it('closes at the deadline, promotes nobody after it, and refuses cancellation from the start', async () => {
     await importSeminar(server, 'phases', { registration_closes_at: '2027-03-09 18:00' });
     await requestSeats(server, 'phases', ['A', 'B', 'C']);
