@@ -168,3 +168,19 @@ test('a fund without prices or facts omits them, and an unknown fund leads back 
   await expect(app.getByTestId('keyFactsCard')).toHaveText('Key factsRisk classNot yet rated');
   await app.auditScreen('fund-detail-empty');
 });
+
+test('the footer opens each editor with the fund chosen, and the picker changes it', async ({ app }) => {
+  await app.open('/funds/BMT-GRO');
+  const fundField = app.getButton(/^Fund, /);
+  await app.pressButton('Add to portfolio');
+  await expect(fundField).toContainText('Growth Fund');
+  await app.pressButton('Back');
+  await app.pressButton('Set alert');
+  await expect(fundField).toContainText('Growth Fund');
+
+  await fundField.click();
+  await app.auditScreen('fund-picker');
+  await app.getByRole('searchbox').fill('亞洲債券');
+  await app.getByRole('radio', /^Asian Bond Fund/).click();
+  await expect(fundField).toContainText('Asian Bond FundBanyan Value Scheme');
+});

@@ -2,7 +2,7 @@ export function describeRiskClass({ riskClass }, t) {
   return riskClass ? t('common.riskClass', { riskClass }) : t('common.notRated');
 }
 
-/** Joins the non-empty `parts` of a caption. A line can break between parts, and not inside one. */
+/** Joins the non-empty `parts` of a caption. The spaces inside a part do not break a line. */
 export function joinCaption(parts) {
   return parts
     .filter(Boolean)

@@ -14,8 +14,16 @@ function setDocumentHeaders(response, filePath) {
   if (extension === '.pdf') response.removeHeader('Content-Security-Policy');
 }
 
+/** Keeps the statuses that a download manager acts on, which the API's error handler would turn into 400. */
+function handleRangeError(error, _request, response, next) {
+  if (![412, 416].includes(error.status)) return next(error);
+  response.set('Cache-Control', 'no-store').sendStatus(error.status);
+}
+
 /** Streams DOCUMENT_DIRECTORY. Names are content hashes, so a response never changes. */
 export function createDocumentRouter({ config }) {
   const options = { index: false, redirect: false, setHeaders: setDocumentHeaders };
-  return express.Router().use('/documents', express.static(config.documentDirectory, options));
+  return express
+    .Router()
+    .use('/documents', express.static(config.documentDirectory, options), handleRangeError);
 }

@@ -60,8 +60,8 @@ export function FactsheetPanel({ fund, funds }) {
 
   return (
     <>
-      <Summary fund={fund} factsheet={latestFactsheet} />
-      {pageNumber > 1 && (
+      <Summary fund={fund} factsheet={{ ...latestFactsheet, pageNumber: null }} />
+      {pageNumber && (
         <AppText variant="caption" color="secondary">
           {t('factsheets.pageHint', { pageNumber })}
         </AppText>

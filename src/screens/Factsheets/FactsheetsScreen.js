@@ -45,17 +45,16 @@ export function FactsheetsScreen() {
   const listRef = useScrollReset(query, showsSavedCopies);
   const optionsFund = funds.findFund(optionsFundId);
 
+  function showOptions(fundId) {
+    Keyboard.dismiss();
+    setOptionsFundId(fundId);
+  }
+
   const renderItem = (item) =>
     showsSavedCopies ? (
-      <SavedCopyRow
-        key={item.id}
-        copy={item}
-        funds={funds}
-        opener={opener}
-        onShowOptions={setOptionsFundId}
-      />
+      <SavedCopyRow key={item.id} copy={item} funds={funds} opener={opener} onShowOptions={showOptions} />
     ) : (
-      <FundFactsheetRow fund={item} opener={opener} onShowOptions={setOptionsFundId} />
+      <FundFactsheetRow fund={item} opener={opener} onShowOptions={showOptions} />
     );
 
   const emptyState =

@@ -30,6 +30,11 @@ export function FundsScreen({ navigation }) {
   const latestPriceDate = max(data?.items ?? [], (fund) => fund.navDate);
   const filterCount = filters.schemeIds.length + filters.riskClasses.length;
 
+  function openFilterSheet() {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  }
+
   function showAllFunds() {
     setQuery('');
     setFilters(NO_FILTERS);
@@ -52,7 +57,7 @@ export function FundsScreen({ navigation }) {
               icon={filterCount > 0 ? 'filter-check' : 'tune-variant'}
               color={filterCount > 0 ? 'gold' : undefined}
               label={t('common.filter')}
-              onPress={() => setIsFilterSheetOpen(true)}
+              onPress={openFilterSheet}
             />
           </>
         }
