@@ -1,4 +1,5 @@
 import { addToDate } from '@banyan/domain/dates';
+import { roundDecimal } from '@banyan/domain/decimals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -35,7 +36,11 @@ export function GoalEditorScreen({ navigation }) {
   return (
     <EditorScreen
       title={t(goal ? 'planner.goal.edit' : 'planner.goal.set')}
-      initialValues={goal ?? { name: '', targetAmount: '', targetDate: addToDate(today, DEFAULT_DURATION) }}
+      initialValues={
+        goal
+          ? { ...goal, targetAmount: roundDecimal(goal.targetAmount) }
+          : { name: '', targetAmount: '', targetDate: addToDate(today, DEFAULT_DURATION) }
+      }
       schema={goalSchema}
       onSave={saveGoal}
       onDone={() => navigation.goBack()}

@@ -1,3 +1,4 @@
+import { roundDecimal } from '@banyan/domain/decimals';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +24,10 @@ export function EntryForm({ storedEntry }) {
   const [requestSave] = saveLedgerEntry.useMutation();
   const [requestDeletion] = deleteLedgerEntry.useMutation();
   // A new entry has its ID from the start, so that saving again cannot duplicate it.
-  const [initialValues] = useState(
-    () => storedEntry ?? { ...NEW_ENTRY_FIELDS, id: crypto.generateUuid(), date: getLocalDate() },
+  const [initialValues] = useState(() =>
+    storedEntry
+      ? { ...storedEntry, amount: roundDecimal(storedEntry.amount) }
+      : { ...NEW_ENTRY_FIELDS, id: crypto.generateUuid(), date: getLocalDate() },
   );
 
   async function saveEntry(entry) {
