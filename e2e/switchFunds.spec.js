@@ -59,6 +59,7 @@ test('acceptance 4, switch submission: History shows it as Submitted, and Accoun
   );
   await expect(app.getByRole('group', 'Core Accumulation Fund: 70% before, 0% after')).toBeVisible();
   await expect(app.getByRole('group', 'Global Bond Fund: 0% before, 60% after')).toHaveCount(2);
+  await expect(app.getButton(/factsheet/i)).toHaveCount(8);
   await expect(app.getByText(/leaving the Default Investment Strategy/)).toBeHidden();
   await expect(app.getButton('Next')).toBeDisabled();
   await app.auditScreen('switch-review-en');
