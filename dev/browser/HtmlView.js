@@ -1,4 +1,4 @@
-/** Stand-in for the web view. The sandbox disables scripts. */
+/** Stand-in for the web view. A policy disables scripts, because `sandbox` would also block Playwright's. */
 export function HtmlView({ label, html, onLinkPress }) {
   function handleClick(event) {
     const link = event.target.closest('a[href]');
@@ -12,7 +12,7 @@ export function HtmlView({ label, html, onLinkPress }) {
       key={html}
       title={label}
       srcDoc={html}
-      sandbox="allow-same-origin"
+      csp="script-src 'none'"
       style={{ flex: 1, border: 0 }}
       onLoad={({ target }) => target.contentDocument.addEventListener('click', handleClick)}
     />
