@@ -13,7 +13,6 @@ import { writeStatusChanged } from './storageStatusSlice';
 import { api } from '../services/api';
 import { createServices } from '../services/createServices';
 import { ledgerApi } from '../services/ledgerService';
-import { createPushService } from '../services/pushService';
 
 async function createStore(platform) {
   const stateStorage = createStateStorage(platform.storage, (hasFailedWrites) =>
@@ -24,10 +23,8 @@ async function createStore(platform) {
       [slice.name]: await loadPersistedReducer(slice, stateStorage),
     })),
   );
-  const baseServices = createServices(platform);
   const services = {
-    ...baseServices,
-    pushService: createPushService(baseServices),
+    ...createServices(platform),
     stateStorage,
     flushState: () => persistor.flush(),
   };

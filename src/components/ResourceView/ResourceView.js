@@ -10,12 +10,13 @@ export function ResourceView({ resource, skeletonCardCount, children }) {
 
   if (resource.data !== undefined) return children(resource.data);
   if (resource.isLoading || !resource.error) return <Skeleton cardCount={skeletonCardCount} />;
+  const isOffline = !isOnline && resource.error.code !== 'storageReadFailed';
   return (
     <EmptyState
-      icon={isOnline ? 'alert-circle-outline' : 'wifi-off'}
+      icon={isOffline ? 'wifi-off' : 'alert-circle-outline'}
       tone="warning"
-      title={t(isOnline ? 'common.loadFailed' : 'common.offlineTitle')}
-      message={isOnline ? describeError(resource.error) : t('common.offlineMessage')}
+      title={t(isOffline ? 'common.offlineTitle' : 'common.loadFailed')}
+      message={isOffline ? t('common.offlineMessage') : describeError(resource.error)}
       action={{ label: t('common.retry'), variant: 'secondary', onPress: resource.refetch }}
     />
   );

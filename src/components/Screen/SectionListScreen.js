@@ -47,7 +47,7 @@ export function SectionListScreen({ sections, renderItem, hasItemCards, listProp
           row.isLast && styles.lastSectionRow,
         ]}
       >
-        {!row.isFirst && <Divider />}
+        {!row.isFirst && <Divider style={styles.sectionDivider} />}
         {renderItem(row.item)}
       </View>
     );

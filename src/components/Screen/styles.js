@@ -30,6 +30,8 @@ export const styles = StyleSheet.create({
   sectionRow: { paddingHorizontal: SPACING.lg, backgroundColor: COLORS.card },
   firstSectionRow: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastSectionRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  // Adds no height, so a row measures the same in any position.
+  sectionDivider: { marginBottom: -StyleSheet.hairlineWidth },
   itemCard: { paddingBottom: SPACING.md },
   footer: {
     borderTopWidth: StyleSheet.hairlineWidth,
