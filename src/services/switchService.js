@@ -32,12 +32,13 @@ export const { getSwitches, getPendingSwitches, getSwitch, previewSwitch, submit
         keepUnusedDataFor: 0,
       }),
 
+      /** `getReauthentication` is a function, so that no action or state holds a code or a credential. */
       submitSwitch: build.mutation({
-        query: ({ idempotencyKey, ...data }) => ({
+        query: ({ instruction, idempotencyKey, getReauthentication }) => ({
           method: 'POST',
           url: '/switches',
           headers: { 'Idempotency-Key': idempotencyKey },
-          data,
+          data: { ...instruction, reauthentication: getReauthentication() },
         }),
         invalidatesTags: ['Switches'],
       }),

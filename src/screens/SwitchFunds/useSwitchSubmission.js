@@ -20,7 +20,7 @@ export function useSwitchSubmission(instruction, onSubmitted) {
   const [idempotencyKey] = useState(crypto.generateUuid);
 
   async function sendInstruction(reauthentication) {
-    const submission = { ...instruction, reauthentication, idempotencyKey };
+    const submission = { instruction, idempotencyKey, getReauthentication: () => reauthentication };
     const { data, error } = await dispatch(submitSwitch.initiate(submission, { track: false }));
     if (error?.code === 'biometricRejected') await biometrics.disable();
     if (error) return { error };
@@ -33,7 +33,7 @@ export function useSwitchSubmission(instruction, onSubmitted) {
     const { error } = await sendInstruction({ method: 'otp', otpCode });
     if (error?.status !== 403) return { error };
     setFieldError('otpCode', {
-      key: 'switches.reauthentication.codeRefusal',
+      key: 'biometrics.otp.refusal',
       values: { reason: describeError(error) },
     });
     return {};
