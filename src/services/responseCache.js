@@ -3,7 +3,7 @@ import { createSerialQueue } from '../utils/serialQueue';
 
 const INDEX_KEY = 'cache:index';
 const MAX_ENTRY_BYTES = 900_000;
-const MAX_TOTAL_BYTES = 4_000_000;
+const MAX_TOTAL_BYTES = 3_000_000;
 const MAX_ENTRY_COUNT = 300;
 
 /**

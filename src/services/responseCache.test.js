@@ -13,7 +13,7 @@ test('the cache evicts the oldest unpinned entries and stays within its size lim
 
   const byteCounts = [...platform.storage.items.values()].map((value) => Buffer.byteLength(value));
   expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
-  expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(4_100_000);
+  expect(byteCounts.reduce((total, byteCount) => total + byteCount)).toBeLessThan(3_100_000);
   expect(await cache.read('funds')).toBe('list');
   expect(await cache.read('prices0')).toBeNull();
   expect(await cache.read('prices39')).toHaveLength(250_000);

@@ -4,6 +4,6 @@ import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.sm },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 });
