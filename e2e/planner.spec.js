@@ -136,3 +136,14 @@ test('Planner and its forms pass the screen audit in zh-Hant with long text', as
   await app.pressButton('編輯目標');
   await app.auditScreen('goal-editor-zh-Hant');
 });
+
+test('scrolling to the end of a month’s first page loads the next', async ({ app }) => {
+  await app.open('/planner?month=2026-08', {
+    storageItems: buildLedgerItems({ entryCount: 400, endDate: '2026-08-20', dayCount: 2 }),
+  });
+  await app.getByText('20 Aug').first().hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 20_000);
+    await expect(app.getByText('19 Aug').first()).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});

@@ -59,8 +59,10 @@ async function viewMaxChart(app, fundId) {
 test('a failed ledger read offers Retry, and a save meanwhile overwrites nothing', async ({ app }) => {
   await app.page.addInitScript(injectStorageFailure, 'getItem');
   await openPlanner(app, 10);
-  await expect(app.getByText('We couldn’t load this')).toBeVisible();
+  await expect(app.getButton('Retry')).toHaveCount(2);
+  await app.setOffline(true);
   await app.auditScreen('planner-read-failure-en');
+  await expect(app.getByText(/^We couldn’t read the data saved on this phone/)).toHaveCount(2);
   await addIncome(app, '1');
   await expect(app.getByRole('alert')).toContainText('aren’t saved on this phone');
   await app.pressButton('Back');
