@@ -28,6 +28,8 @@ CREATE INDEX seminars_end ON seminars (ends_at);
 CREATE SEQUENCE seminar_confirmation_numbers;
 
 -- A writer of this table or of the waiting list first locks the seminar's row.
+-- Only the back office reads by seminar_id alone, so it has no index: during a rush the statistics still show
+-- the seminar as empty, and the planner would scan all of its rows through that index for each member.
 CREATE TABLE seminar_registrations (
   member_id text NOT NULL REFERENCES members,
   seminar_id text NOT NULL REFERENCES seminars,
@@ -37,8 +39,6 @@ CREATE TABLE seminar_registrations (
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (member_id, seminar_id)
 );
-
-CREATE INDEX seminar_registrations_seminar ON seminar_registrations (seminar_id);
 
 -- `id` is the waiting order.
 CREATE TABLE seminar_waitlist_entries (

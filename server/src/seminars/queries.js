@@ -13,14 +13,23 @@ const DETAIL_COLUMNS = `${SUMMARY_COLUMNS}, description_en, description_zh, spea
 
 const REGISTRATION_COLUMNS = 'member_id AS "memberId", confirmation_code AS "confirmationCode"';
 
-/** Selects seminars with `participants`: those of the members `$1` who are registered or waiting, or null. */
+// Rows of (seminar ID `$1`, member ID, time `$3`) for the members `$2` who are neither registered nor waiting.
+const SELECT_NEW_PARTICIPANTS = `
+  SELECT $1, member.id, $3 FROM unnest($2::text[]) WITH ORDINALITY member (id, position)
+  WHERE member.id NOT IN (SELECT member_id FROM seminar_participants WHERE seminar_id = $1 AND member_id = ANY($2))
+  ORDER BY position`;
+
+/**
+ * Selects seminars with `participants`: those of the members `$1` who are registered or waiting, or null.
+ * The subquery hides the length of `$1` from the planner, which would otherwise plan every execution anew.
+ */
 function selectSeminars(columns, condition) {
   return `SELECT ${columns}, participants
           FROM seminars LEFT JOIN (
             SELECT seminar_id AS id, json_agg(json_build_object(
               'memberId', member_id, 'confirmationCode', confirmation_code, 'waitlistPosition', waitlist_position
             )) AS participants
-            FROM seminar_participants WHERE member_id = ANY($1) GROUP BY seminar_id
+            FROM seminar_participants WHERE member_id = ANY((SELECT $1::text[])::text[]) GROUP BY seminar_id
           ) participation USING (id)
           WHERE ${condition} ORDER BY starts_at, id`;
 }
@@ -62,16 +71,14 @@ export async function lockSeminar(client, seminarId) {
   return rows[0];
 }
 
-/** Registers the first `seatCount` of `memberIds` who are neither registered nor waiting. Resolves to those. */
+/** Registers the first `seatCount` of `memberIds` who are not yet participants. Resolves to the new rows. */
 export async function insertRegistrations(client, { seminarId, memberIds, seatCount, now }) {
   const { rows } = await client.query({
     name: 'insertRegistrations',
     text: `INSERT INTO seminar_registrations (seminar_id, member_id, created_at)
-           SELECT $1, member.id, $4 FROM unnest($2::text[]) WITH ORDINALITY member (id, position)
-           WHERE NOT EXISTS (SELECT FROM seminar_participants WHERE (member_id, seminar_id) = (member.id, $1))
-           ORDER BY position LIMIT $3
+           ${SELECT_NEW_PARTICIPANTS} LIMIT $4
            RETURNING ${REGISTRATION_COLUMNS}`,
-    values: [seminarId, memberIds, seatCount, now],
+    values: [seminarId, memberIds, now, seatCount],
   });
   return rows;
 }
@@ -85,13 +92,11 @@ export async function deleteRegistrations(client, { seminarId, memberIds }) {
   return rows;
 }
 
-/** Appends, in order, those of `memberIds` who are neither registered nor waiting. */
+/** Appends, in order, those of `memberIds` who are not yet participants. */
 export async function insertWaitlistEntries(client, { seminarId, memberIds, now }) {
   await client.query(
     `INSERT INTO seminar_waitlist_entries (seminar_id, member_id, created_at)
-     SELECT $1, member.id, $3 FROM unnest($2::text[]) WITH ORDINALITY member (id, position)
-     WHERE NOT EXISTS (SELECT FROM seminar_participants WHERE (member_id, seminar_id) = (member.id, $1))
-     ORDER BY position`,
+     ${SELECT_NEW_PARTICIPANTS}`,
     [seminarId, memberIds, now],
   );
 }

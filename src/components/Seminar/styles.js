@@ -19,6 +19,6 @@ export const styles = StyleSheet.create({
   lineIcon: { marginTop: 1 },
   lineText: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexShrink: 1, gap: SPACING.sm },
-  compactButtons: { marginLeft: 'auto' },
+  compactButtons: { flexGrow: 1 },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 88 },
 });
