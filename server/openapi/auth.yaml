@@ -1,4 +1,3 @@
-# The hosted pages, which start at GET /auth/authorize, are HTML. docs/security.md describes them.
 paths:
   /auth/session:
     post:

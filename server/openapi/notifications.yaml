@@ -26,12 +26,6 @@ paths:
       responses:
         '204': { description: The device is registered }
         default: { $ref: './common.yaml#/responses/Error' }
-    delete:
-      summary: Deletes the device with its price alerts and messages
-      security: [{ deviceToken: [] }]
-      responses:
-        '204': { description: The device is not registered }
-        default: { $ref: './common.yaml#/responses/Error' }
 
   /devices/member:
     delete:

@@ -1,6 +1,5 @@
 import cors from 'cors';
 import express from 'express';
-import OpenApiValidator from 'express-openapi-validator';
 import helmet from 'helmet';
 
 import { createAccountRouter } from './accounts/routes.js';
@@ -11,8 +10,8 @@ import { readDataVersion } from './database/versionedCache.js';
 import { createDocumentRouter } from './documents/routes.js';
 import { createFundRouter } from './funds/routes.js';
 import { ApiError } from './http/ApiError.js';
+import { createApiValidator } from './http/apiValidator.js';
 import { handleError } from './http/handleError.js';
-import { loadApiSpec } from './http/loadApiSpec.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createLogger } from './logger.js';
 import { createNewsRouter } from './news/routes.js';
@@ -58,16 +57,7 @@ export function createApp({ validateResponses = false, ...dependencies }) {
   app.use(createDocumentRouter(context));
 
   app.use(express.json({ limit: MAX_BODY_SIZE }));
-  app.use(
-    OpenApiValidator.middleware({
-      apiSpec: loadApiSpec(),
-      // Bundling would point shared schemas at paths with braces, which are not valid references.
-      $refParser: { mode: 'dereference' },
-      validateResponses,
-      validateSecurity: false,
-      fileUploader: false,
-    }),
-  );
+  app.use(createApiValidator({ validateResponses }));
   app.get('/health', async (_request, response) => {
     await readDataVersion(pool, 'funds');
     response.json({ status: 'ok' });

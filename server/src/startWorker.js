@@ -4,7 +4,7 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 
 import { AUTH_JOBS } from './auth/jobs.js';
 import { NOTIFICATION_JOBS } from './notifications/jobs.js';
-import { startLoop } from './notifications/startLoop.js';
+import { startLoop } from './startLoop.js';
 
 const WORKER_CONCURRENCY = 2;
 const RESTART_DELAY_MS = 1000;

@@ -1,18 +1,11 @@
 import assert from 'node:assert/strict';
 
 import express from 'express';
-import OpenApiValidator from 'express-openapi-validator';
 import supertest from 'supertest';
 
-import { loadApiSpec } from '../src/http/loadApiSpec.js';
+import { createApiValidator } from '../src/http/apiValidator.js';
 
-const validator = OpenApiValidator.middleware({
-  apiSpec: loadApiSpec(),
-  $refParser: { mode: 'dereference' },
-  validateRequests: false,
-  validateResponses: true,
-  validateSecurity: false,
-});
+const validator = createApiValidator({ validateRequests: false, validateResponses: true });
 
 /**
  * Asserts that `body` matches the OpenAPI schema of a 200 response to `GET path`. The test server validates

@@ -1,6 +1,6 @@
 import { scheduleEmailJob } from './emails.js';
 import { SIGNAL_CHANNEL } from './signalChannel.js';
-import { startLoop } from './startLoop.js';
+import { startLoop } from '../startLoop.js';
 
 const POLL_INTERVAL_MS = 200;
 const BATCH_SIZE = 5000;

@@ -36,10 +36,6 @@ export async function unlinkDevice(pool, tokenHash) {
   await pool.query('UPDATE devices SET member_id = NULL WHERE token_hash = $1', [tokenHash]);
 }
 
-export async function deleteDevice(pool, tokenHash) {
-  await pool.query('DELETE FROM devices WHERE token_hash = $1', [tokenHash]);
-}
-
 export async function listUndeliveredMessages(pool, { deviceId, limit }) {
   const { rows } = await pool.query({
     name: 'listUndeliveredMessages',

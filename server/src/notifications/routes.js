@@ -1,12 +1,6 @@
 import express from 'express';
 
-import {
-  acknowledgeMessages,
-  deleteDevice,
-  listUndeliveredMessages,
-  unlinkDevice,
-  upsertDevice,
-} from './queries.js';
+import { acknowledgeMessages, listUndeliveredMessages, unlinkDevice, upsertDevice } from './queries.js';
 import { MESSAGE_RENDERERS } from './renderers.js';
 import { getDeviceTokenHash, requireDevice } from './requireDevice.js';
 import { incrementCounters } from '../auth/rateLimits.js';
@@ -52,11 +46,6 @@ export function createNotificationRouter(context) {
       const isNew = await upsertDevice(client, device);
       if (isNew) await incrementCounters(client, [counter], { now });
     });
-    response.sendStatus(204);
-  });
-
-  router.delete('/devices', async (request, response) => {
-    await deleteDevice(pool, getDeviceTokenHash(request));
     response.sendStatus(204);
   });
 

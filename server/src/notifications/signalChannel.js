@@ -3,7 +3,7 @@ import { setInterval } from 'node:timers/promises';
 
 import pg from 'pg';
 
-import { startLoop } from './startLoop.js';
+import { startLoop } from '../startLoop.js';
 
 /** The PostgreSQL channel whose payload is the comma-separated IDs of devices with new messages. */
 export const SIGNAL_CHANNEL = 'device_messages';
