@@ -5,7 +5,7 @@ import { string } from 'yup';
 const MAX_NAME_LENGTH = 40;
 const MAX_AMOUNT = 1e9;
 
-const createMessage = (errorName, values) => ({ key: `planner.fieldErrors.${errorName}`, values });
+const createMessage = (errorName, values) => ({ key: `forms.errors.${errorName}`, values });
 const formatLimit = (limit) => limit.toLocaleString('en-US').replace('-', '−');
 
 function findDecimalError(text, { min, max, decimalPlaces }) {

@@ -8,7 +8,10 @@ import { Touchable } from '../Touchable/Touchable';
 export function Card({ title, subtitle, action, isList, style, children, ...containerProps }) {
   const Container = containerProps.onPress ? Touchable : View;
   return (
-    <Container style={[styles.card, isList && styles.listCard, style]} {...containerProps}>
+    <Container
+      style={[styles.card, isList && styles.listCard, isList && !title && styles.untitledListCard, style]}
+      {...containerProps}
+    >
       {title && <SectionHeading title={title} subtitle={subtitle} action={action} />}
       {children}
     </Container>

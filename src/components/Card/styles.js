@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
     boxShadow: CARD_SHADOW,
   },
-  listCard: { gap: 0, paddingVertical: SPACING.xs },
+  listCard: { gap: 0, paddingBottom: SPACING.xs },
+  untitledListCard: { paddingTop: SPACING.xs },
 });

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
-import { Banner, ConfirmDialog, IconButton } from '..';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../hooks/useLocale';
+import { Banner } from '../Banner/Banner';
+import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
+import { IconButton } from '../IconButton/IconButton';
 
 /** An IconButton that asks `question` before it calls `onDelete`. If that rejects, the dialog shows the error. */
 export function DeleteButton({ question, message, onDelete, ...buttonProps }) {

@@ -2,9 +2,11 @@ import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DiscardGuard, Screen } from '..';
 import { SubmitButton } from './SubmitButton';
+import { Card } from '../Card/Card';
 import { DeleteButton } from '../DeleteButton/DeleteButton';
+import { DiscardGuard } from '../Form/DiscardGuard';
+import { Screen } from '../Screen/Screen';
 
 /**
  * A screen that edits one record with the Formik fields in `children`.

@@ -1,8 +1,10 @@
 import { useFormikContext } from 'formik';
 import { Keyboard } from 'react-native';
 
-import { AppText, Banner, Button } from '..';
 import { useLocale } from '../../hooks/useLocale';
+import { AppText } from '../AppText/AppText';
+import { Banner } from '../Banner/Banner';
+import { Button } from '../Button/Button';
 
 /** Submits a Formik form from a screen's footer. It reports invalid fields, which may be out of view, and `status.error`. */
 export function SubmitButton({ label }) {
@@ -19,7 +21,7 @@ export function SubmitButton({ label }) {
       {status?.error && <Banner tone="error" message={describeError(status.error)} />}
       {submitCount > 0 && !isValid && (
         <AppText variant="caption" color="loss" align="center" aria-live="polite">
-          {t('planner.checkFields')}
+          {t('forms.checkFields')}
         </AppText>
       )}
       <Button label={label} isPending={isSubmitting} onPress={handlePress} />

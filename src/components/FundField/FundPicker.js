@@ -6,15 +6,21 @@ import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, IconButton, OptionRow, ResourceView, SectionHeading } from '..';
+import {
+  AppText,
+  IconButton,
+  OptionRow,
+  ResourceView,
+  SearchField,
+  SectionHeading,
+  useScrollReset,
+} from '..';
 import { styles } from './styles';
 import { HEADER_GRADIENT, SPACING } from '../../theme';
 import { formatPrice } from '../../utils/formatNumbers';
 import { describeRiskClass, joinCaption } from '../../utils/fundLabels';
 import { groupByScheme, searchByName } from '../../utils/fundSearch';
 import { FundsEmptyState } from '../FundsEmptyState/FundsEmptyState';
-import { SearchField } from '../SearchField/SearchField';
-import { useScrollReset } from '../SearchField/useScrollReset';
 
 /** A full-screen fund list, open while it is mounted. Its search field is at the top, clear of the keyboard. */
 export function FundPicker({ funds, fundId, onSelect, onClose }) {

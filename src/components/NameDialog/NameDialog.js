@@ -2,8 +2,9 @@ import { Formik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { ConfirmDialog, TextField } from '..';
 import { createNameSchema } from '../../utils/fieldSchemas';
+import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
+import { TextField } from '../Form/TextField';
 
 /** Asks for a name that none of `namedRecords` has, then calls `onSave(name)` and `onClose`. */
 export function NameDialog({ title, label, initialName = '', namedRecords, onSave, onClose }) {

@@ -13,7 +13,7 @@ export function SearchField({ label, value, onChange }) {
   const clearButton = (
     <IconButton
       icon="close-circle"
-      label={t('funds.clearSearch')}
+      label={t('forms.clearSearch')}
       onPress={() => onChange('')}
       style={styles.clearButton}
     />

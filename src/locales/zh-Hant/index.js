@@ -5,6 +5,7 @@ export { default as calculator } from './calculator.json';
 export { default as common } from './common.json';
 export { default as disclosures } from './disclosures.json';
 export { default as factsheets } from './factsheets.json';
+export { default as forms } from './forms.json';
 export { default as funds } from './funds.json';
 export { default as home } from './home.json';
 export { default as me } from './me.json';

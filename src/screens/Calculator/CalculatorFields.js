@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Card, Columns, TextField } from '../../components';
-import { AmountField } from '../../components/AmountField/AmountField';
+import { AmountField, Card, Columns, TextField } from '../../components';
 
 // A rate can be negative, and the decimal keypads have no minus sign.
 const SIGNED_KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });

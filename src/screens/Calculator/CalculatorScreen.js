@@ -7,8 +7,7 @@ import { calculatorSchema, formatInputs, parseInputs } from './calculatorSchema'
 import { ResultActions } from './ResultActions';
 import { ResultCards } from './ResultCards';
 import { ScenariosCard } from './ScenariosCard';
-import { DiscardGuard, Screen } from '../../components';
-import { SubmitButton } from '../../components/EditorScreen/SubmitButton';
+import { DiscardGuard, Screen, SubmitButton } from '../../components';
 
 const INITIAL_VALUES = {
   currentAge: '',

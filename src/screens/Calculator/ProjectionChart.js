@@ -1,9 +1,7 @@
 import { ticks } from 'd3-array';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 
-import { styles } from './styles';
-import { AppText, LegendLabel, LineChart, Row } from '../../components';
+import { ChartReadout, LineChart } from '../../components';
 import { useLocale } from '../../hooks/useLocale';
 import { COLORS } from '../../theme';
 import { formatAmount, formatCompactNumber } from '../../utils/formatNumbers';
@@ -13,25 +11,6 @@ const SERIES = [
   { key: 'projected', color: COLORS.navy },
   { key: 'needed', color: COLORS.goldLine, isDashed: true },
 ];
-
-function Readout({ point: { x: age, amounts } }) {
-  const { t } = useLocale();
-  return (
-    <View style={styles.readout}>
-      <AppText variant="caption" color="secondary">
-        {t('calculator.chart.age', { age })}
-      </AppText>
-      {SERIES.map(({ key, color }) => (
-        <Row key={key}>
-          <LegendLabel variant="caption" color={color} label={t(`calculator.${key}`)} />
-          <AppText variant="caption" weight="semibold">
-            {formatAmount(amounts[key])}
-          </AppText>
-        </Row>
-      ))}
-    </View>
-  );
-}
 
 export function ProjectionChart({ projection: { yearlySavings, needed, projected } }) {
   const { t, language } = useLocale();
@@ -61,7 +40,14 @@ export function ProjectionChart({ projection: { yearlySavings, needed, projected
         projected: formatAmount(projected),
         needed: formatAmount(needed),
       })}
-      renderReadout={(point) => <Readout point={point} />}
+      renderReadout={({ x: age, amounts }) => (
+        <ChartReadout
+          title={t('calculator.chart.age', { age })}
+          series={SERIES}
+          getLabel={(key) => t(`calculator.${key}`)}
+          formatValue={(key) => formatAmount(amounts[key])}
+        />
+      )}
     />
   );
 }

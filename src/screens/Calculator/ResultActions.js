@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner, Button, Columns } from '../../components';
-import { NameDialog } from '../../components/NameDialog/NameDialog';
+import { Banner, Button, Columns, NameDialog } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
 import { MAX_SCENARIO_COUNT, scenarioSaved, selectScenarios } from '../../store/scenariosSlice';
 

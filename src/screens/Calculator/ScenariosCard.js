@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { styles } from './styles';
-import { Badge, Card, ConfirmDialog, DividedList, ListRow } from '../../components';
-import { DeleteButton } from '../../components/DeleteButton/DeleteButton';
+import { Badge, Card, ConfirmDialog, DeleteButton, DividedList, ListRow } from '../../components';
 import { scenarioDeleted, selectScenarios } from '../../store/scenariosSlice';
 import { formatAmount } from '../../utils/formatNumbers';
 
@@ -47,7 +46,7 @@ export function ScenariosCard({ openInputs, hasUnsavedInput, onOpen }) {
   }
 
   return (
-    <Card title={t('calculator.scenarios.title')} style={styles.scenariosCard}>
+    <Card title={t('calculator.scenarios.title')} isList>
       <DividedList>
         {scenarios.map((scenario) => (
           <ScenarioRow

@@ -8,11 +8,16 @@ import { FundFactsheetRow } from './FundFactsheetRow';
 import { OptionsSheet } from './OptionsSheet';
 import { SavedCopyRow } from './SavedCopyRow';
 import { groupByRelevance } from './sections';
-import { AppText, ChipGroup, EmptyState, SectionListScreen } from '../../components';
+import {
+  AppText,
+  ChipGroup,
+  EmptyState,
+  SearchField,
+  SectionListScreen,
+  useScrollReset,
+} from '../../components';
 import { FactsheetErrorDialog } from '../../components/FactsheetErrorDialog/FactsheetErrorDialog';
 import { FundsEmptyState } from '../../components/FundsEmptyState/FundsEmptyState';
-import { SearchField } from '../../components/SearchField/SearchField';
-import { useScrollReset } from '../../components/SearchField/useScrollReset';
 import { useAccount } from '../../hooks/useAccount';
 import { useFunds } from '../../hooks/useFunds';
 import { useOpenFactsheet } from '../../hooks/useOpenFactsheet';

@@ -5,10 +5,16 @@ import { Keyboard, View } from 'react-native';
 import { FilterSheet, NO_FILTERS } from './FilterSheet';
 import { FundRow } from './FundRow';
 import { styles } from './styles';
-import { AppText, IconButton, Row, SectionListScreen, TextButton } from '../../components';
+import {
+  AppText,
+  IconButton,
+  Row,
+  SearchField,
+  SectionListScreen,
+  TextButton,
+  useScrollReset,
+} from '../../components';
 import { FundsEmptyState } from '../../components/FundsEmptyState/FundsEmptyState';
-import { SearchField } from '../../components/SearchField/SearchField';
-import { useScrollReset } from '../../components/SearchField/useScrollReset';
 import { useFunds } from '../../hooks/useFunds';
 import { useLocale } from '../../hooks/useLocale';
 import { filterFunds, groupByScheme, searchByName } from '../../utils/fundSearch';

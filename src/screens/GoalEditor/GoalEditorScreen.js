@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { object, string } from 'yup';
 
-import { DateField, TextField } from '../../components';
-import { AmountField } from '../../components/AmountField/AmountField';
-import { EditorScreen } from '../../components/EditorScreen/EditorScreen';
+import { AmountField, DateField, EditorScreen, TextField } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
 import { goalDeleted, goalSaved, selectGoal } from '../../store/goalSlice';
 import { createNameSchema, positiveAmountSchema } from '../../utils/fieldSchemas';

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 
-import { DateField, TextField } from '../../components';
-import { AmountField } from '../../components/AmountField/AmountField';
+import { AmountField, DateField, TextField } from '../../components';
 import { FundField } from '../../components/FundField/FundField';
 import { useLocale } from '../../hooks/useLocale';
 import { getLocalDate } from '../../utils/formatDates';

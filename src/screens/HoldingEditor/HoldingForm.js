@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { HoldingFields } from './HoldingFields';
 import { createHoldingSchema, NEW_PORTFOLIO_ID } from './holdingSchema';
 import { PortfolioFields } from './PortfolioFields';
-import { EditorScreen } from '../../components/EditorScreen/EditorScreen';
+import { EditorScreen } from '../../components';
 import { MissingPricesBanner } from '../../components/PortfolioValue/MissingPricesBanner';
 import { useFunds } from '../../hooks/useFunds';
 import { usePlatform } from '../../hooks/usePlatform';

@@ -12,11 +12,7 @@ export function createHoldingSchema(portfolios, isSelectableFund) {
       is: NEW_PORTFOLIO_ID,
       then: () => createNameSchema(portfolios),
     }),
-    fundId: string().test(
-      'fund',
-      'portfolios.holding.fundRequired',
-      (id) => Boolean(id) && isSelectableFund(id),
-    ),
+    fundId: string().test('fund', 'forms.errors.fundRequired', (id) => Boolean(id) && isSelectableFund(id)),
     units: createDecimalSchema({ max: 1e8, decimalPlaces: 4 }),
     buyPrice: createDecimalSchema({ max: 1e5, decimalPlaces: 4 }),
   });

@@ -2,8 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { styles } from './styles';
-import { ChipGroup, DateField, FieldFrame, SegmentedControl, TextField } from '../../components';
-import { AmountField } from '../../components/AmountField/AmountField';
+import { AmountField, ChipGroup, DateField, FieldFrame, SegmentedControl, TextField } from '../../components';
 import { LEDGER_CATEGORY_ICONS } from '../../config/ledgerCategories';
 
 const listCategories = (kind) => Object.keys(LEDGER_CATEGORY_ICONS[kind]);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { EntryFields } from './EntryFields';
-import { EditorScreen } from '../../components/EditorScreen/EditorScreen';
+import { EditorScreen } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
 import { deleteLedgerEntry, saveLedgerEntry } from '../../services/ledgerService';
 import { amountSchema, createTextSchema } from '../../utils/fieldSchemas';

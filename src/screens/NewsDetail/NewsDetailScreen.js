@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Article } from './Article';
 import { styles } from './styles';
-import { EmptyState, ResourceView, Screen, ScreenFrame } from '../../components';
-import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
+import { EmptyState, OfflineBanner, ResourceView, Screen, ScreenFrame } from '../../components';
 import { useNewsItem } from '../../hooks/useNews';
 
 // A malformed ID in a link is refused with 400.

@@ -38,7 +38,7 @@ function HoldingRow({ holding, funds }) {
 export function HoldingsCard({ holdings, funds }) {
   const { t } = useLocale();
   return (
-    <Card title={t('portfolios.holdings')} style={styles.holdingsCard}>
+    <Card title={t('portfolios.holdings')} isList>
       <DividedList>
         {holdings.map((holding) => (
           <HoldingRow key={holding.id} holding={holding} funds={funds} />

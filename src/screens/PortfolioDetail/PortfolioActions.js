@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { IconButton } from '../../components';
-import { DeleteButton } from '../../components/DeleteButton/DeleteButton';
-import { NameDialog } from '../../components/NameDialog/NameDialog';
+import { DeleteButton, IconButton, NameDialog } from '../../components';
 import { portfolioDeleted, portfolioRenamed, selectPortfolios } from '../../store/portfoliosSlice';
 
 export function PortfolioActions({ portfolio }) {

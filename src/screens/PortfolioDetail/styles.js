@@ -5,7 +5,6 @@ import { SPACING } from '../../theme';
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   valuationCard: { gap: SPACING.sm },
-  holdingsCard: { gap: 0, paddingBottom: SPACING.xs },
   holding: { gap: SPACING.xs / 2, paddingVertical: SPACING.md },
   holdingTitle: { flexDirection: 'row', gap: SPACING.sm, marginRight: -SPACING.xs },
 });

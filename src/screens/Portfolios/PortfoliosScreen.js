@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { PortfolioCard } from './PortfolioCard';
-import { Banner, Button, EmptyState, Screen } from '../../components';
-import { NameDialog } from '../../components/NameDialog/NameDialog';
+import { Banner, Button, EmptyState, NameDialog, Screen } from '../../components';
 import { MissingPricesBanner } from '../../components/PortfolioValue/MissingPricesBanner';
 import { useFunds } from '../../hooks/useFunds';
 import { createPortfolio, MAX_PORTFOLIO_COUNT, selectPortfolios } from '../../store/portfoliosSlice';
