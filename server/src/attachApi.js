@@ -10,10 +10,14 @@ import { startWorker } from './startWorker.js';
  */
 export async function attachApi(httpServer, context) {
   httpServer.on('request', createApp(context));
-  const messageSignals = await attachMessageSignals(httpServer, context);
+  const messageSignals = attachMessageSignals(httpServer, context);
   const worker = await startWorker(context);
   return {
     async close() {
+      // A reverse proxy that keeps its connections busy would otherwise prevent the server from closing.
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       const closeHttpServer = promisify(httpServer.close.bind(httpServer));
       await Promise.all([closeHttpServer(), messageSignals.close(), worker.stop()]);
     },

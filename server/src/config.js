@@ -46,6 +46,8 @@ const SERVER_VARIABLES = {
   SMS_GATEWAY_TOKEN: str({ default: undefined }),
   SMTP_URL: createUrlValidator('smtp:', 'smtps:')({ desc: 'URL of the SMTP server' }),
   EMAIL_FROM: mailbox({ desc: 'sender address of emails' }),
+  // The default is below the app's 10 s request timeout, so that the app receives the 503.
+  DATABASE_TIMEOUT_MS: positiveInteger({ default: 8000 }),
   PORT: port({ default: 3000 }),
   HOST: host({ default: '127.0.0.1' }),
   AUTH_REDIRECT_URIS: urlList({ default: ['hk.banyan.mpf://auth'] }),
@@ -78,6 +80,7 @@ export function loadServerConfig(environment) {
     smsGatewayToken: variables.SMS_GATEWAY_TOKEN,
     smtpUrl: variables.SMTP_URL,
     emailFrom: variables.EMAIL_FROM,
+    databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
     port: variables.PORT,
     host: variables.HOST,
     authRedirectUris: variables.AUTH_REDIRECT_URIS,

@@ -16,20 +16,21 @@ export async function findFreePort() {
   return port;
 }
 
-/** Runs the script `scriptName` of server/ to its end and resolves to `{ exitCode, stdout, stderr }`. */
-export function runScript(scriptName, environment, commandArguments = []) {
+/** Runs the script `scriptName` of server/ and resolves to `{ exitCode, stdout, stderr }`. `signal` sends SIGKILL. */
+export function runScript(scriptName, environment, commandArguments = [], signal) {
   return new Promise((resolve) => {
-    execFile(
+    const child = execFile(
       process.execPath,
       [path.join(SERVER_DIRECTORY, scriptName), ...commandArguments],
       { env: environment, maxBuffer: Infinity },
       (error, stdout, stderr) => resolve({ exitCode: error ? error.code : 0, stdout, stderr }),
     );
+    signal?.addEventListener('abort', () => child.kill('SIGKILL'));
   });
 }
 
-export function runBackoffice(environment, commandArguments) {
-  return runScript('cli.js', environment, commandArguments);
+export function runBackoffice(environment, commandArguments, signal) {
+  return runScript('cli.js', environment, commandArguments, signal);
 }
 
 /** Starts the production entry in a child process. `stop(signal)` resolves to its exit code. */

@@ -39,6 +39,8 @@ export async function startSmtpServer(options) {
     },
     ...options,
   });
+  // A killed client resets its connection.
+  smtpServer.on('error', () => {});
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,

@@ -48,7 +48,7 @@ function describeAccount(account, balances, valuation, asOf) {
   };
 }
 
-/** Builds the body of `GET /account` from the result of `loadPortfolio`. `asOf` is an ISO time. */
+/** Builds the body of `GET /account` from the result of `readPortfolio`. `asOf` is an ISO time. */
 export function buildOverview({ member, accounts, valuation }, asOf) {
   const accountBalances = accounts.map((account) => calculateBalances(account, valuation));
   const totals = sumBalances(accountBalances);

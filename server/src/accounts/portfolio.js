@@ -1,8 +1,9 @@
-import { calculateBalances, formatHoldings } from './balances.js';
-import { formatAmount } from './fixedPoint.js';
 import { buildLedger } from './ledger.js';
 import { readMemberAccounts, readPriceSeries } from './queries.js';
+import { createVersionedCache } from '../database/versionedCache.js';
 import { ApiError } from '../http/ApiError.js';
+
+const MAX_CACHED_FUND_COUNT = 1000;
 
 function mapAccountRow(row) {
   return {
@@ -34,7 +35,7 @@ async function loadValuation(accounts, loadPriceSeries) {
  * Loads `{ member, accounts, valuation }`, from which all of a member's figures are computed.
  * `loadPriceSeries(fundId, priceVersion)` resolves to a fund's prices.
  */
-export async function loadPortfolio(database, { memberId, now }, loadPriceSeries) {
+async function loadPortfolio(database, { memberId, now }, loadPriceSeries) {
   const rows = await readMemberAccounts(database, { memberId, now });
   if (rows.length === 0) throw new ApiError('notFound');
   const [{ name_en, name_zh, price_version: priceVersion }] = rows;
@@ -43,29 +44,27 @@ export async function loadPortfolio(database, { memberId, now }, loadPriceSeries
   return { member: { id: memberId, name_en, name_zh }, accounts, valuation };
 }
 
+/**
+ * Returns `readPortfolio(database, { memberId, now })`, which is `loadPortfolio` with cached prices. It queries
+ * only `database`, which is `pool` or the client of a transaction.
+ */
+export function createPortfolioReader(pool) {
+  const createPriceCache = () =>
+    createVersionedCache({ pool, topic: 'funds', maxEntries: MAX_CACHED_FUND_COUNT });
+  // A transaction must not await a load that is queued on the pool: the load could be waiting for its connection.
+  const poolCache = createPriceCache();
+  const transactionCache = createPriceCache();
+  return (database, request) => {
+    const priceCache = database === pool ? poolCache : transactionCache;
+    return loadPortfolio(database, request, (fundId, priceVersion) =>
+      priceCache.getAtVersion(priceVersion, fundId, () => readPriceSeries(database, fundId)),
+    );
+  };
+}
+
 /** Returns the account `accountNo` of `portfolio`. Throws `notFound` where the member has no such account. */
 export function getAccount(portfolio, accountNo) {
   const account = portfolio.accounts.find((candidate) => candidate.accountNo === accountNo);
   if (!account) throw new ApiError('notFound');
   return account;
-}
-
-/**
- * Reads how one account is invested, in the formats of `GET /account`. Every query runs on `database`,
- * which can be a client in a transaction. Throws `notFound` where the member has no such account.
- */
-export async function readAccountAllocation(database, { memberId, accountNo, now }) {
-  const portfolio = await loadPortfolio(database, { memberId, now }, (fundId) =>
-    readPriceSeries(database, fundId),
-  );
-  const account = getAccount(portfolio, accountNo);
-  const { balance, holdings } = calculateBalances(account, portfolio.valuation);
-  return {
-    accountNo,
-    schemeId: account.schemeId,
-    balance: formatAmount(balance),
-    holdings: formatHoldings(holdings),
-    directionStrategy: account.directionStrategy,
-    direction: account.direction,
-  };
 }

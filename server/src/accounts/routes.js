@@ -3,29 +3,23 @@ import express from 'express';
 import { calculateHistory } from './history.js';
 import { mergeLedgers } from './ledger.js';
 import { buildOverview } from './overview.js';
-import { getAccount, loadPortfolio } from './portfolio.js';
-import { readPriceSeries } from './queries.js';
+import { createPortfolioReader, getAccount } from './portfolio.js';
 import { readTransactionPage } from './transactionPages.js';
 import { requireMember } from '../auth/requireMember.js';
-import { createVersionedCache } from '../database/versionedCache.js';
-
-const MAX_CACHED_FUND_COUNT = 1000;
 
 export function createAccountRouter(context) {
   const { pool, clock } = context;
   const router = express.Router();
-  const priceCache = createVersionedCache({ pool, topic: 'funds', maxEntries: MAX_CACHED_FUND_COUNT });
-  const getPriceSeries = (fundId, priceVersion) =>
-    priceCache.getAtVersion(priceVersion, fundId, () => readPriceSeries(pool, fundId));
+  const readPortfolio = createPortfolioReader(pool);
 
   router.get('/account', requireMember(context), async ({ memberId }, response) => {
     const now = clock.now();
-    const portfolio = await loadPortfolio(pool, { memberId, now }, getPriceSeries);
+    const portfolio = await readPortfolio(pool, { memberId, now });
     response.json(buildOverview(portfolio, now.toISOString()));
   });
 
   router.get('/account/history', requireMember(context), async ({ memberId, query }, response) => {
-    const portfolio = await loadPortfolio(pool, { memberId, now: clock.now() }, getPriceSeries);
+    const portfolio = await readPortfolio(pool, { memberId, now: clock.now() });
     const accounts = query.accountNo ? [getAccount(portfolio, query.accountNo)] : portfolio.accounts;
     const ledger = mergeLedgers(accounts.map((account) => account.ledger));
     response.json({ items: calculateHistory(ledger, portfolio.valuation, query.period) });

@@ -29,7 +29,7 @@ const hashCode = (code, scope) => createHmac('sha256', scope.token).update(code)
 const getMemberCounter = (name, { memberId, purpose }) =>
   getCounter(name, `${purpose === 'passwordReset' ? 'reset' : 'session'}:${memberId}`);
 
-const getSendCounter = (scope) => getMemberCounter('unusedCodesPerMember', scope);
+const getUnusedCodeCounter = (scope) => getMemberCounter('unusedCodesPerMember', scope);
 
 const getScopeCounter = ({ purpose, token }) => getCounter('codeFailuresPerScope', `${purpose}:${token}`);
 
@@ -46,7 +46,8 @@ export function maskMobile(mobile) {
 export async function sendOneTimeCode({ pool, clock, smsSender }, scope, language) {
   const now = clock.now();
   await assertBelowLimits(pool, getFailureCounters(scope), now);
-  await runInTransaction(pool, (client) => incrementCounters(client, [getSendCounter(scope)], { now }));
+  const sendCounters = [getUnusedCodeCounter(scope), getMemberCounter('codesPerMember', scope)];
+  await runInTransaction(pool, (client) => incrementCounters(client, sendCounters, { now }));
 
   const { rows } = await pool.query('SELECT mobile FROM members WHERE id = $1', [scope.memberId]);
   const [{ mobile }] = rows;
@@ -55,7 +56,7 @@ export async function sendOneTimeCode({ pool, clock, smsSender }, scope, languag
   try {
     await smsSender.send({ to: mobile, text });
   } catch (cause) {
-    await decrementCounter(pool, getSendCounter(scope));
+    for (const counter of sendCounters) await decrementCounter(pool, counter);
     throw new ApiError('smsUnavailable', { cause });
   }
 
@@ -96,7 +97,7 @@ export async function consumeOneTimeCode(client, scope, { otpCode, ipAddress, no
   await client.query('DELETE FROM one_time_codes WHERE scope_hash = $1 AND purpose = $2', codeKey);
   if (!isCorrect) return new ApiError('otpAttemptsExceeded');
   await resetCounter(client, getScopeCounter(scope));
-  await decrementCounter(client, getSendCounter(scope));
+  await decrementCounter(client, getUnusedCodeCounter(scope));
   return null;
 }
 

@@ -1,7 +1,6 @@
-import { isIPv6 } from 'node:net';
-
 import { getExpiryTime, hashToken } from './tokens.js';
 import { ApiError } from '../http/ApiError.js';
+import { getSubscriberAddress } from '../http/subscriberAddress.js';
 
 /** A counter refuses further events once it has `maxCount` of them within `window` of the first. */
 export const RATE_LIMITS = {
@@ -11,8 +10,14 @@ export const RATE_LIMITS = {
   codeFailuresPerScope: { maxCount: 5, window: { minutes: 30 }, errorCode: 'otpAttemptsExceeded' },
   codeFailuresPerMember: { maxCount: 15, window: { hours: 1 } },
   unusedCodesPerMember: { maxCount: 10, window: { minutes: 30 } },
+  codesPerMember: { maxCount: 100, window: { hours: 1 } },
   linksPerMember: { maxCount: 5, window: { minutes: 30 } },
   linksPerAddress: { maxCount: 100, window: { minutes: 15 } },
+  // Thousands of a mobile carrier's customers can share one address.
+  newDevicesPerAddress: { maxCount: 1000, window: { hours: 1 } },
+  // These two bound the emails and rows that a member can cause by repeatedly undoing an action.
+  seminarCancellationsPerMember: { maxCount: 50, window: { hours: 1 } },
+  switchesPerMember: { maxCount: 50, window: { hours: 1 } },
 };
 
 /** Identifies the counter of `subject` under the limit `name` of RATE_LIMITS. */
@@ -20,12 +25,8 @@ export function getCounter(name, subject) {
   return { name, subjectHash: hashToken(subject), ...RATE_LIMITS[name] };
 }
 
-/** Like `getCounter`. One IPv6 subscriber holds a whole /64 network, so its addresses share a counter. */
 export function getAddressCounter(name, ipAddress) {
-  if (!isIPv6(ipAddress) || ipAddress.includes('.')) return getCounter(name, ipAddress);
-  const [head, tail = []] = ipAddress.split('::').map((part) => part.split(':').filter(Boolean));
-  const groups = [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail];
-  return getCounter(name, groups.slice(0, 4).join(':'));
+  return getCounter(name, getSubscriberAddress(ipAddress));
 }
 
 function createLimitError({ errorCode = 'tooManyRequests' }, expiresAt, now) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
-import { getAddressCounter, incrementCounters } from './rateLimits.js';
+import { getAddressCounter, getCounter, incrementCounters } from './rateLimits.js';
 import {
   getLatestCode,
   getWrongCode,
@@ -66,9 +66,16 @@ test('an address is limited to 100 failures across members, and other addresses 
   assert.equal((await submitFrom('2001:db8:0:1::1', member)).heading, 'Check your phone');
 });
 
-test('successful sign-ins count against no limit', async () => {
+test('successful sign-ins count against neither the address nor the unused codes', async () => {
   await addAddressFailures('127.0.0.1', 99);
   for (let index = 0; index < 12; index += 1) assert.ok((await obtainGrant(server, member)).code);
+});
+
+test('a member is sent at most 100 codes an hour, used or not', async () => {
+  const counter = getCounter('codesPerMember', `session:${member.id}`);
+  await incrementCounters(server.pool, [counter], { now: server.clock.now(), increment: 99 });
+  await obtainGrant(server, member);
+  assert.equal((await submitPassword(server, member)).status, 429);
 });
 
 test('concurrent guesses get 5 entries per attempt and 15 per member', async () => {

@@ -1,8 +1,7 @@
-import path from 'node:path';
-
 import { Presets, SingleBar } from 'cli-progress';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 
+import { resolveOperatorPath } from './commandFiles.js';
 import { createAction } from './createAction.js';
 import { IMPORTERS } from './importers.js';
 import { IMPORT_LIMITS, MEGABYTE } from './limits.js';
@@ -56,8 +55,7 @@ function formatSummary(summary, { type, isDryRun, isDelete }) {
 async function importFile(context, type, file, flags) {
   const options = {
     type,
-    // npm runs scripts in the project's root, and passes the operator's working directory as INIT_CWD.
-    filePath: path.resolve(process.env.INIT_CWD ?? '', file),
+    filePath: resolveOperatorPath(file),
     isDryRun: flags.dryRun,
     isDelete: flags.delete,
     dateOrder: flags.dateOrder,

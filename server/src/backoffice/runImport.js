@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { ImportError } from './importErrors.js';
 import { IMPORTERS } from './importers.js';
+import { acquireImportLock } from './importLock.js';
 import { openImportFile } from './reading/openImportFile.js';
 import { applyRows, auditRows } from './staging/applyRows.js';
 import { checkRows, findDuplicateRows } from './staging/checkRows.js';
@@ -9,13 +10,8 @@ import { compareRows, copyKeptValues } from './staging/compareRows.js';
 import { rejectRows, stageRows } from './staging/stageRows.js';
 import { runInTransaction } from '../database/pool.js';
 
-// Imports run one at a time, because the checks of one type read the tables of the others.
-// JIT compilation and full-size statistics samples cost these one-off statements more than they save.
-const BEGIN_IMPORT_SQL = `
-  SELECT pg_advisory_xact_lock(hashtext('backoffice import'));
-  SET LOCAL jit = off;
-  SET LOCAL default_statistics_target = 10;
-  SET LOCAL work_mem = '32MB'`;
+// Full-size statistics samples of the temporary tables cost more than they save.
+const IMPORT_SETTINGS_SQL = `SET LOCAL default_statistics_target = 10; SET LOCAL work_mem = '32MB'`;
 
 function findImporter(type) {
   const importer = IMPORTERS.find((candidate) => candidate.type === type);
@@ -66,7 +62,8 @@ export async function runImport({ config, pool, clock }, options) {
   if (warning) options.onWarning?.(warning);
   const run = { config, now, presentColumns, isDelete: Boolean(options.isDelete) };
   return runInTransaction(pool, async (client) => {
-    await client.query(BEGIN_IMPORT_SQL);
+    await acquireImportLock(client);
+    await client.query(IMPORT_SETTINGS_SQL);
     const summary = await planChanges(client, importer, rows, run);
     const changeCount = summary.insertedCount + summary.correctedCount + summary.deletedCount;
     if (options.isDryRun || changeCount === 0) return summary;

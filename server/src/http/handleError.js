@@ -1,10 +1,8 @@
 import { ApiError } from './ApiError.js';
 import { getRequestLanguage } from './language.js';
+import { isDatabaseUnavailable } from '../database/failures.js';
 
 const CODES_BY_STATUS = { 404: 'notFound', 405: 'methodNotAllowed', 413: 'requestTooLarge' };
-
-// Socket errors, and the SQLSTATE classes for connection failure, exhausted resources and shutdown.
-const UNAVAILABLE_CODE_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57P)/;
 
 // SQLSTATE codes for a NUL character, which PostgreSQL's text and jsonb types cannot hold.
 const INVALID_TEXT_CODES = ['22021', '22P05'];
@@ -15,7 +13,7 @@ export function convertToApiError(error) {
   if ((error.status >= 400 && error.status < 500) || INVALID_TEXT_CODES.includes(error.code)) {
     return new ApiError(CODES_BY_STATUS[error.status] ?? 'invalidRequest');
   }
-  return new ApiError(UNAVAILABLE_CODE_PATTERN.test(error.code) ? 'serviceUnavailable' : 'internalError');
+  return new ApiError(isDatabaseUnavailable(error) ? 'serviceUnavailable' : 'internalError');
 }
 
 export function handleError(error, request, response, next) {

@@ -1,3 +1,5 @@
+import { getSubscriberAddress } from '../http/subscriberAddress.js';
+
 /** Returns the client's address as Express's `request.ip` does behind `proxyCount` reverse proxies. */
 function getClientAddress(request, proxyCount) {
   const forwardedAddresses = request.headers['x-forwarded-for']?.split(',') ?? [];
@@ -20,7 +22,7 @@ export function createConnectionLimiter({ trustProxy }, { maxConnections, maxCon
   }
 
   return function admitConnection(request) {
-    const address = getClientAddress(request, trustProxy);
+    const address = getSubscriberAddress(getClientAddress(request, trustProxy));
     if (totalCount >= maxConnections) return 503;
     if (countsByAddress.get(address) >= maxConnectionsPerAddress) return 429;
     addToCounts(address, 1);

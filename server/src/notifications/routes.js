@@ -3,15 +3,11 @@ import express from 'express';
 import { acknowledgeMessages, listUndeliveredMessages, unlinkDevice, upsertDevice } from './queries.js';
 import { MESSAGE_RENDERERS } from './renderers.js';
 import { getDeviceTokenHash, requireDevice } from './requireDevice.js';
-import { incrementCounters } from '../auth/rateLimits.js';
+import { getAddressCounter, incrementCounters } from '../auth/rateLimits.js';
 import { requireMember } from '../auth/requireMember.js';
-import { hashToken } from '../auth/tokens.js';
 import { runInTransaction } from '../database/pool.js';
 
 const MESSAGE_PAGE_SIZE = 100;
-
-// Thousands of a mobile carrier's customers can share one address.
-const NEW_DEVICE_LIMIT = { name: 'newDevicesPerAddress', maxCount: 1000, window: { hours: 1 } };
 
 function formatMessage({ id, kind, payload, createdAt }, { language, enabledKinds }) {
   const { title, body, isSilent } = MESSAGE_RENDERERS[kind].renderMessage(payload, language);
@@ -41,7 +37,7 @@ export function createNotificationRouter(context) {
       memberId: request.memberId,
       now,
     };
-    const counter = { ...NEW_DEVICE_LIMIT, subjectHash: hashToken(request.ip) };
+    const counter = getAddressCounter('newDevicesPerAddress', request.ip);
     await runInTransaction(pool, async (client) => {
       const isNew = await upsertDevice(client, device);
       if (isNew) await incrementCounters(client, [counter], { now });

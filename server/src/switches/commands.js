@@ -1,12 +1,10 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { PENDING_STATUSES } from '@banyan/domain/switchRules';
 import { Command, InvalidArgumentError } from 'commander';
 
 import { listPendingSwitches } from './queries.js';
 import { formatSwitchCsv } from './switchCsv.js';
 import { completeSwitches, processSwitches, rejectSwitches } from './transitions.js';
+import { createOutputOption, writeOutput } from '../backoffice/commandFiles.js';
 import { createAction } from '../backoffice/createAction.js';
 
 const MAX_REASON_LENGTH = 500;
@@ -24,10 +22,7 @@ function parseReason(text) {
 }
 
 async function exportSwitches({ pool }, { status, output }) {
-  const csv = formatSwitchCsv(await listPendingSwitches(pool, status));
-  // npm runs scripts in the project's root, and passes the operator's working directory as INIT_CWD.
-  if (output) await writeFile(path.resolve(process.env.INIT_CWD ?? '', output), csv);
-  else process.stdout.write(csv);
+  await writeOutput(formatSwitchCsv(await listPendingSwitches(pool, status)), output);
 }
 
 /** Returns the action that runs a function of transitions.js and reports each switch. */
@@ -50,7 +45,7 @@ export function createSwitchesCommand() {
     .command('list')
     .description('export the pending switches as CSV, with one row per target fund')
     .option('--status <status>', `only those that are ${PENDING_STATUSES.join(' or ')}`, parseStatus)
-    .option('--output <file>', 'write to a file (default: standard output)')
+    .addOption(createOutputOption())
     .action(createAction(exportSwitches));
   command
     .command('process')

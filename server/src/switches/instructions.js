@@ -10,6 +10,7 @@ import {
 } from './queries.js';
 import { lockMember } from '../auth/members.js';
 import { runVerification } from '../auth/oneTimeCodes.js';
+import { getCounter, incrementCounters } from '../auth/rateLimits.js';
 import { verifyReauthentication } from '../auth/reauthentication.js';
 import { runInTransaction } from '../database/pool.js';
 import { ApiError } from '../http/ApiError.js';
@@ -51,7 +52,9 @@ export function submitSwitch(context, request) {
     if (storedSwitch) return replaySubmission(storedSwitch, instruction);
     const dealingDate = await checkInstruction(context, client, { memberId, instruction, now });
     const refusal = await verifyReauthentication(client, request, { reauthentication, now });
-    return refusal ?? insertSwitch(client, instruction, { memberId, idempotencyKey, dealingDate, now });
+    if (refusal) return refusal;
+    await incrementCounters(client, [getCounter('switchesPerMember', memberId)], { now });
+    return insertSwitch(client, instruction, { memberId, idempotencyKey, dealingDate, now });
   });
 }
 
@@ -61,7 +64,7 @@ export function cancelSwitch({ pool, clock }, { memberId, ref }) {
     const [fundSwitch] = await lockSwitches(client, 'switches.member_id = $1 AND ref = $2', [memberId, ref]);
     if (!fundSwitch) throw new ApiError('notFound');
     if (fundSwitch.status === 'Cancelled') return fundSwitch;
-    if (fundSwitch.status !== 'Submitted') throw new ApiError('switchNotCancellable');
+    if (fundSwitch.status !== 'Submitted' || fundSwitch.isDealt) throw new ApiError('switchNotCancellable');
     const change = { id: fundSwitch.id, status: 'Cancelled' };
     await updateSwitches(client, [change], { command: 'member cancel', now: clock.now() });
     return { ...fundSwitch, ...change };

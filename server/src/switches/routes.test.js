@@ -7,6 +7,7 @@ import { getWrongCode, insertRandomMember, signInDevice } from '../../testing/ho
 import { insertRows } from '../../testing/insertRows.js';
 import {
   buildInstruction,
+  buildSwitchTransactions,
   buildTargets,
   DEALING_DATE,
   postSwitch,
@@ -188,11 +189,25 @@ test('a cancel that races `process` has one winner', async () => {
   }
 });
 
+test('a switch that the registry has dealt cannot be cancelled, even before `process`', async () => {
+  const ref = await server.submit();
+  await insertRows(server.pool, 'transactions', buildSwitchTransactions(ref));
+  await assertRefusal(postCancel(ref), 409, 'switchNotCancellable');
+});
+
+test('after 50 switches in an hour, a member can cancel the last but cannot submit another', async () => {
+  const ref = await server.submit();
+  await server.pool.query(`UPDATE rate_limits SET event_count = 50 WHERE name = 'switchesPerMember'`);
+  await postCancel(ref).expect(200);
+  await assertRefusal(postSwitch(server.member, await buildSubmission()), 429, 'tooManyRequests');
+});
+
 test('the history is paged, newest first', async () => {
   const refs = [];
   for (let index = 0; index < 51; index += 1) {
     refs.unshift(await server.submit());
     await postCancel(refs[0]).expect(200);
+    await server.pool.query('DELETE FROM rate_limits');
   }
   const firstPage = await listSwitches();
   const lastPage = await listSwitches({ cursor: firstPage.nextCursor });

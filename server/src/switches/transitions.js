@@ -9,6 +9,7 @@ import {
 import { createAccountReader } from './accountReader.js';
 import { writeSwitchDirections } from './directions.js';
 import { lockSwitches, updateSwitches } from './queries.js';
+import { acquireImportLock } from '../backoffice/importLock.js';
 import { runInTransaction } from '../database/pool.js';
 
 /**
@@ -45,8 +46,7 @@ async function classifySwitches(client, switches, { fromStatuses, doneStatuses, 
 function runTransition(pool, { refs, now }, transition) {
   const { command, fromStatuses, change, afterUpdate } = transition;
   return runInTransaction(pool, async (client) => {
-    // The checks read imported tables, so no import may run until the commit.
-    await client.query(`SELECT pg_advisory_xact_lock(hashtext('backoffice import')); SET LOCAL jit = off`);
+    await acquireImportLock(client);
     const switches = await (refs.length > 0
       ? lockSwitches(client, 'ref = ANY ($1)', [refs])
       : lockSwitches(client, 'status = ANY ($1) AND dealing_date <= $2', [
