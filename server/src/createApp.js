@@ -22,16 +22,31 @@ import { createSwitchRouter } from './switches/routes.js';
 const MAX_BODY_SIZE = '32kb';
 const CORS_MAX_AGE_SECONDS = 7200;
 
-const API_ROUTER_FACTORIES = [
-  createFundRouter,
-  createAccountRouter,
-  createSeminarRouter,
-  createNotificationRouter,
-  createNewsRouter,
-  createAuthRouter,
-  createSwitchRouter,
-  createAlertRouter,
-];
+// Router factories, by the prefix of all their paths.
+const CONTENT_ROUTERS = { '/auth': createHostedPageRouter, '/documents': createDocumentRouter };
+const API_ROUTERS = {
+  '/funds': createFundRouter,
+  '/account': createAccountRouter,
+  '/seminar': createSeminarRouter,
+  '/devices': createNotificationRouter,
+  '/news': createNewsRouter,
+  '/auth': createAuthRouter,
+  '/switches': createSwitchRouter,
+  '/alerts': createAlertRouter,
+};
+
+/** Passes a request to one router only, as each router without a match costs it a turn of the event loop. */
+function createPrefixRouter(factoriesByPrefix, context) {
+  const entries = Object.entries(factoriesByPrefix).map(([prefix, createRouter]) => ({
+    prefix,
+    router: createRouter(context),
+  }));
+  return (request, response, next) => {
+    const { path } = request;
+    const entry = entries.find(({ prefix }) => path.startsWith(prefix));
+    return entry ? entry.router(request, response, next) : next();
+  };
+}
 
 /**
  * Builds the Express app from `{ config, pool, clock, smsSender, emailSender, logger? }`.
@@ -43,7 +58,8 @@ export function createApp({ validateResponses = false, ...dependencies }) {
   const app = express();
 
   app.set('trust proxy', config.trustProxy);
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
   app.use(createRequestLogger(logger));
   app.use(helmet());
   app.use(cors({ origin: config.corsOrigins, maxAge: CORS_MAX_AGE_SECONDS }));
@@ -53,8 +69,7 @@ export function createApp({ validateResponses = false, ...dependencies }) {
   });
 
   // These routers serve HTML forms and files, so they precede the JSON validator.
-  app.use(createHostedPageRouter(context));
-  app.use(createDocumentRouter(context));
+  app.use(createPrefixRouter(CONTENT_ROUTERS, context));
 
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createApiValidator({ validateResponses }));
@@ -62,7 +77,7 @@ export function createApp({ validateResponses = false, ...dependencies }) {
     await readDataVersion(pool, 'funds');
     response.json({ status: 'ok' });
   });
-  app.use(API_ROUTER_FACTORIES.map((createRouter) => createRouter(context)));
+  app.use(createPrefixRouter(API_ROUTERS, context));
   app.use((_request, _response, next) => next(new ApiError('notFound')));
   app.use(handleError);
   return app;

@@ -3,7 +3,7 @@ import { pinoHttp } from 'pino-http';
 import { LOG_SERIALISERS } from '../logger.js';
 
 // The route pattern replaces the URL, whose path and query can hold account numbers and tokens.
-const addRoute = (request, entry) => ({ ...entry, route: request.route?.path });
+const addRoute = (request, entry) => ({ route: request.route?.path, ...entry });
 
 /** Logs each request's method, route pattern, status and duration, and no header, address or body. */
 export function createRequestLogger(logger) {
