@@ -15,6 +15,22 @@ export function parseDecimal(text) {
   return Big(`${sign}0${integerDigits.replace(/\D/g, '')}.${fractionDigits}0`).toFixed();
 }
 
+/**
+ * Returns null if `text`, as typed, is a number from `min` to `max` with at most `decimalPlaces`, or else an error
+ * code. Without `min` the number must be above zero.
+ */
+export function findDecimalError(text, { min, max, decimalPlaces }) {
+  if (!text?.trim()) return 'required';
+  const decimal = parseDecimal(text);
+  if (decimal === null) return decimalPlaces === 0 ? 'notInteger' : 'invalidNumber';
+  const value = Big(decimal);
+  if (min === undefined && value.lte(0)) return 'notPositive';
+  if (min !== undefined && value.lt(min)) return 'tooSmall';
+  if (value.gt(max)) return 'tooLarge';
+  if (value.eq(value.round(decimalPlaces))) return null;
+  return decimalPlaces === 0 ? 'notInteger' : 'tooManyDecimals';
+}
+
 /** Returns the sum of `values` (decimal strings or Big) as a Big. */
 export function sumDecimals(values) {
   return values.reduce((total, value) => total.plus(value), Big(0));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { findThresholdError, normaliseThreshold, priceAlertSchema } from './priceAlerts.js';
+import { normaliseThreshold, priceAlertSchema } from './priceAlerts.js';
 
 describe('alert thresholds', () => {
   for (const [condition, text, expected] of [
@@ -10,7 +10,7 @@ describe('alert thresholds', () => {
     ['pctMove', ' 100 ', '100.00'],
   ]) {
     it(`reads "${text}" for ${condition} as ${expected}`, () => {
-      assert.equal(findThresholdError(condition, text), null);
+      assert.ok(priceAlertSchema.isValidSync({ fundId: 'HKE', condition, threshold: text }));
       assert.equal(normaliseThreshold(condition, text), expected);
     });
   }

@@ -47,6 +47,11 @@ export function usePagedResource(endpoint, queryArgs) {
   };
 }
 
+/** True if the API has no record with the ID of `resource`. It refuses a malformed ID as an invalid request. */
+export function isNotFound(resource) {
+  return ['notFound', 'invalidRequest'].includes(resource.error?.code);
+}
+
 /** Merges `resources` into one that has data when all of them do. Its `data` and `asOf` are the first one's. */
 export function combineResources(...resources) {
   return {

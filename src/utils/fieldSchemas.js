@@ -1,36 +1,28 @@
-import { parseDecimal } from '@banyan/domain/decimals';
-import Big from 'big.js';
+import { findDecimalError, parseDecimal } from '@banyan/domain/decimals';
 import { string } from 'yup';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_AMOUNT = 1e9;
 
 const createMessage = (errorName, values) => ({ key: `forms.errors.${errorName}`, values });
-const formatLimit = (limit) => limit.toLocaleString('en-US').replace('-', '−');
+const formatLimit = (limit) => limit?.toLocaleString('en-US').replace('-', '−');
 
-function findDecimalError(text, { min, max, decimalPlaces }) {
-  if (!text) return createMessage('required');
-  const decimal = parseDecimal(text);
-  if (decimal === null) return createMessage(decimalPlaces === 0 ? 'notInteger' : 'invalidNumber');
-  const value = Big(decimal);
-  if (min === undefined && value.lte(0)) return createMessage('notPositive');
-  if (min !== undefined && value.lt(min)) return createMessage('tooSmall', { min: formatLimit(min) });
-  if (value.gt(max)) return createMessage('tooLarge', { max: formatLimit(max) });
-  if (value.eq(value.round(decimalPlaces))) return null;
-  return createMessage(decimalPlaces === 0 ? 'notInteger' : 'tooManyDecimals', { decimalPlaces });
+/** Returns the schema of a typed number within the `limits` of `findDecimalError`. It casts to a decimal string. */
+export function createDecimalSchema(limits) {
+  const messageValues = { ...limits, min: formatLimit(limits.min), max: formatLimit(limits.max) };
+  return string()
+    .transform((text) => parseDecimal(text) ?? text)
+    .test('decimal', (text, { createError }) => {
+      const errorName = findDecimalError(text, limits);
+      return errorName ? createError({ message: createMessage(errorName, messageValues) }) : true;
+    });
 }
 
-/**
- * Returns the schema of a typed number, which casts to a plain decimal string.
- * `limits` is `{ min, max, decimalPlaces }`; without `min` the number must be above zero.
- */
-export function createDecimalSchema(limits) {
+/** As `createDecimalSchema`, for a number that may be typed with its percent sign. */
+export function createPercentSchema(limits) {
   return string()
-    .transform((text) => parseDecimal(text) ?? text.trim())
-    .test('decimal', (text, { createError }) => {
-      const message = findDecimalError(text, limits);
-      return message ? createError({ message }) : true;
-    });
+    .transform((text) => text.replace(/[%％]\s*$/, ''))
+    .concat(createDecimalSchema(limits));
 }
 
 export const amountSchema = createDecimalSchema({ min: 0, max: MAX_AMOUNT, decimalPlaces: 2 });

@@ -1,4 +1,10 @@
-import { amountSchema, createNameSchema, createTextSchema, positiveAmountSchema } from './fieldSchemas';
+import {
+  amountSchema,
+  createNameSchema,
+  createPercentSchema,
+  createTextSchema,
+  positiveAmountSchema,
+} from './fieldSchemas';
 
 const findErrorName = (schema, text) =>
   schema.validate(text).then(
@@ -15,12 +21,17 @@ test.each([
   ['  ', 'required'],
   ['12,34', 'invalidNumber'],
   ['1e5', 'invalidNumber'],
+  ['5%', 'invalidNumber'],
   ['-1', 'tooSmall'],
   ['0', null],
   ['1.005', 'tooManyDecimals'],
   ['1000000000.01', 'tooLarge'],
 ])('the amount %p has the error %p', async (text, expectedErrorName) => {
   expect(await findErrorName(amountSchema, text)).toBe(expectedErrorName);
+});
+
+test.each(['4.5', '4.5%', '４．５％', ' 4.50 % '])('the percentage %p is 4.5', (text) => {
+  expect(createPercentSchema({ max: 20, decimalPlaces: 2 }).validateSync(text)).toBe('4.5');
 });
 
 test('a positive amount is not zero', async () => {

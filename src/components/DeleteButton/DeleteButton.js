@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 import { IconButton } from '../IconButton/IconButton';
 
 /** An IconButton that asks `question` before it calls `onDelete`. If that rejects, the dialog shows the error. */
-export function DeleteButton({ question, message, onDelete, ...buttonProps }) {
+export function DeleteButton({ question, message, confirmLabel, onDelete, ...buttonProps }) {
   const { t, describeError } = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
   const { run, isPending, error } = useAsyncAction(async () => {
@@ -21,7 +21,12 @@ export function DeleteButton({ question, message, onDelete, ...buttonProps }) {
         <ConfirmDialog
           title={question}
           message={message}
-          confirmButton={{ label: t('common.delete'), variant: 'danger', isPending, onPress: run }}
+          confirmButton={{
+            label: confirmLabel ?? t('common.delete'),
+            variant: 'danger',
+            isPending,
+            onPress: run,
+          }}
           onCancel={() => setIsConfirming(false)}
         >
           {error && <Banner tone="error" message={describeError(error)} />}

@@ -12,10 +12,20 @@ import { Screen } from '../Screen/Screen';
  * A screen that edits one record with the Formik fields in `children`.
  *
  * @param {Function} props.onSave Receives the values cast by `schema`. If it rejects, the form keeps its input.
+ * @param {string} [props.disabledReason] Why the record cannot be saved at present.
  * @param {object} [props.deleteButton] The props of the header's DeleteButton.
  * @param {Function} props.onDone Leaves the screen after a save, whose result it receives, or a deletion.
  */
-export function EditorScreen({ title, initialValues, schema, onSave, deleteButton, onDone, children }) {
+export function EditorScreen({
+  title,
+  initialValues,
+  schema,
+  onSave,
+  disabledReason,
+  deleteButton,
+  onDone,
+  children,
+}) {
   const { t } = useTranslation();
   const [completion, setCompletion] = useState(null);
   const form = useFormik({
@@ -49,7 +59,7 @@ export function EditorScreen({ title, initialValues, schema, onSave, deleteButto
       <Screen
         title={title}
         actions={deleteButton && <DeleteButton variant="header" {...deleteButton} onDelete={deleteRecord} />}
-        footer={<SubmitButton label={t('common.save')} />}
+        footer={<SubmitButton label={t('common.save')} disabledReason={disabledReason} />}
       >
         <Card>{children}</Card>
       </Screen>

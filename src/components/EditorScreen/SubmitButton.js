@@ -6,8 +6,11 @@ import { AppText } from '../AppText/AppText';
 import { Banner } from '../Banner/Banner';
 import { Button } from '../Button/Button';
 
-/** Submits a Formik form from a screen's footer. It reports invalid fields, which may be out of view, and `status.error`. */
-export function SubmitButton({ label }) {
+/**
+ * Submits a Formik form from a screen's footer. It reports invalid fields, which may be out of view, and
+ * `status.error`. With `disabledReason` it is disabled, and shows that text.
+ */
+export function SubmitButton({ label, disabledReason }) {
   const { t, describeError } = useLocale();
   const { submitForm, submitCount, isSubmitting, isValid, status } = useFormikContext();
 
@@ -18,13 +21,19 @@ export function SubmitButton({ label }) {
 
   return (
     <>
-      {status?.error && <Banner tone="error" message={describeError(status.error)} />}
+      {disabledReason && <Banner tone="warning" message={disabledReason} />}
+      {!disabledReason && status?.error && <Banner tone="error" message={describeError(status.error)} />}
       {submitCount > 0 && !isValid && (
         <AppText variant="caption" color="loss" align="center" aria-live="polite">
           {t('forms.checkFields')}
         </AppText>
       )}
-      <Button label={label} isPending={isSubmitting} onPress={handlePress} />
+      <Button
+        label={label}
+        disabled={Boolean(disabledReason)}
+        isPending={isSubmitting}
+        onPress={handlePress}
+      />
     </>
   );
 }

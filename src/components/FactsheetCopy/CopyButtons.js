@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ConfirmDialog, IconButton } from '..';
+import { DeleteButton, IconButton } from '..';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../hooks/useLocale';
 import { removeCopy, saveCopy, shareCopy } from '../../store/factsheetCopyThunks';
@@ -11,32 +10,17 @@ import { selectSavedCopy } from '../../store/factsheetsSlice';
 export function RemoveCopyButton({ copy, ...buttonProps }) {
   const { t, formatDate, localiseField } = useLocale();
   const dispatch = useDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmRemoval() {
-    setIsConfirming(false);
-    dispatch(removeCopy(copy.id));
-  }
-
   return (
-    <>
-      <IconButton icon="trash-can-outline" onPress={() => setIsConfirming(true)} {...buttonProps} />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('factsheets.saved.removeTitle')}
-          message={t('factsheets.saved.removeMessage', {
-            name: localiseField(copy, 'name'),
-            date: formatDate(copy.date),
-          })}
-          confirmButton={{
-            label: t('factsheets.saved.confirmRemove'),
-            variant: 'danger',
-            onPress: confirmRemoval,
-          }}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      question={t('factsheets.saved.removeTitle')}
+      message={t('factsheets.saved.removeMessage', {
+        name: localiseField(copy, 'name'),
+        date: formatDate(copy.date),
+      })}
+      confirmLabel={t('factsheets.saved.confirmRemove')}
+      onDelete={() => dispatch(removeCopy(copy.id))}
+      {...buttonProps}
+    />
   );
 }
 

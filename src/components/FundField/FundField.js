@@ -8,10 +8,11 @@ import { styles } from './styles';
 import { styles as formStyles } from '../Form/styles';
 
 /** A fund picker for the Formik field `name`, whose value is a fund ID. `funds` is the result of `useFunds`. */
-export function FundField({ name, label, hint, funds }) {
+export function FundField({ name, funds }) {
   const { t } = useTranslation();
   const { value, setValue, error } = useFormField(name);
   const [isOpen, setIsOpen] = useState(false);
+  const label = t('funds.fund');
   const fund = funds.findFund(value);
   const valueText = fund ? funds.getFundName(value) : t('funds.chooseFund');
 
@@ -26,7 +27,7 @@ export function FundField({ name, label, hint, funds }) {
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} error={error}>
       <Touchable
         aria-label={`${label}, ${valueText}`}
         aria-expanded={isOpen}

@@ -8,8 +8,7 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { combineResources, useResource } from '../../hooks/useResource';
 import { getAlerts } from '../../services/alertService';
 
-export function AlertEditorScreen({ navigation, route }) {
-  const { alertId, fundId } = route.params ?? {};
+function AlertEditor({ alertId, fundId, navigation }) {
   const { t } = useTranslation();
   const { crypto } = usePlatform();
   const funds = useFunds();
@@ -32,6 +31,7 @@ export function AlertEditorScreen({ navigation, route }) {
       <AlertForm
         title={title}
         initialAlert={initialAlert}
+        isNew={!alertId}
         savedAlerts={resource.data?.items ?? []}
         funds={funds}
       />
@@ -51,4 +51,10 @@ export function AlertEditorScreen({ navigation, route }) {
       </ResourceView>
     </Screen>
   );
+}
+
+export function AlertEditorScreen({ navigation, route }) {
+  const { alertId, fundId } = route.params ?? {};
+  // A link that opens while the editor is on screen changes only the route's parameters.
+  return <AlertEditor key={alertId ?? fundId} alertId={alertId} fundId={fundId} navigation={navigation} />;
 }

@@ -1,71 +1,67 @@
-import { MAX_ACTIVE_ALERT_COUNT, normaliseThreshold } from '@banyan/domain/priceAlerts';
+import { MAX_ACTIVE_ALERT_COUNT, THRESHOLD_RULES } from '@banyan/domain/priceAlerts';
 import { useNavigation } from '@react-navigation/native';
-import { Formik, useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { object, string } from 'yup';
 
-import { exceedsActiveLimit, validateAlert } from './alertFormRules';
-import { ConditionCard } from './ConditionCard';
-import { FundCard } from './FundCard';
-import { AppText, Banner, Button, DiscardGuard, Screen, showToast } from '../../components';
-import { useAlertNotifications } from '../../hooks/useAlertNotifications';
+import { AlertFields } from './AlertFields';
+import { EditorScreen } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLocale } from '../../hooks/useLocale';
-import { saveAlert } from '../../services/alertService';
+import { deleteAlert, saveAlert } from '../../services/alertService';
 import { requestNotificationPermission } from '../../store/notificationPermission';
+import { createDecimalSchema, createPercentSchema } from '../../utils/fieldSchemas';
 
-function SaveFooter({ savedAlerts }) {
-  const { t, describeError } = useLocale();
-  const isOnline = useIsOnline();
-  const { values, status: saveError, isSubmitting, submitForm } = useFormikContext();
-  const isOverLimit = exceedsActiveLimit(values, savedAlerts);
-  const isDisabled = !isOnline || isOverLimit;
-  return (
-    <>
-      {isDisabled && (
-        <Banner
-          tone="warning"
-          message={
-            isOnline
-              ? t('alerts.activeLimitReached', { maxCount: MAX_ACTIVE_ALERT_COUNT })
-              : t('alerts.offline')
-          }
-        />
-      )}
-      {!isDisabled && saveError && <Banner tone="error" message={describeError(saveError)} />}
-      <Button label={t('alerts.save')} disabled={isDisabled} isPending={isSubmitting} onPress={submitForm} />
-    </>
-  );
+const alertSchema = object({
+  fundId: string().required('forms.errors.fundRequired'),
+  condition: string(),
+  threshold: string().when('condition', ([condition]) => {
+    const createSchema = condition === 'pctMove' ? createPercentSchema : createDecimalSchema;
+    return createSchema(THRESHOLD_RULES[condition]);
+  }),
+});
+
+function exceedsActiveLimit(alert, savedAlerts) {
+  const otherActiveAlerts = savedAlerts.filter(({ id, active }) => active && id !== alert.id);
+  return alert.active && otherActiveAlerts.length >= MAX_ACTIVE_ALERT_COUNT;
 }
 
-export function AlertForm({ title, initialAlert, savedAlerts, funds }) {
-  const { t } = useLocale();
+/** Edits `initialAlert`, which the server has unless `isNew`. It ends on the list of alerts. */
+export function AlertForm({ title, initialAlert, isNew, savedAlerts, funds }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { findEnableAction } = useAlertNotifications();
+  const isOnline = useIsOnline();
 
-  async function submitAlert(alert, { setStatus }) {
-    const threshold = normaliseThreshold(alert.condition, alert.threshold);
-    const { error } = await dispatch(saveAlert.initiate({ ...alert, threshold }));
-    setStatus(error);
-    if (error) return;
+  function findDisabledReason() {
+    if (!isOnline) return t('alerts.offline');
+    if (exceedsActiveLimit(initialAlert, savedAlerts))
+      return t('alerts.activeLimitReached', { maxCount: MAX_ACTIVE_ALERT_COUNT });
+    return null;
+  }
 
-    const enableAction = findEnableAction(await dispatch(requestNotificationPermission()));
-    if (enableAction)
-      showToast(t('alerts.savedWithNotificationsOff'), { tone: 'warning', action: enableAction });
-    else showToast(t('alerts.saved'));
-    if (navigation.isFocused()) navigation.goBack();
+  async function submitAlert(alert) {
+    await dispatch(saveAlert.initiate(alert)).unwrap();
+    await dispatch(requestNotificationPermission());
   }
 
   return (
-    <Formik initialValues={initialAlert} validate={validateAlert} onSubmit={submitAlert}>
-      <Screen title={title} footer={<SaveFooter savedAlerts={savedAlerts} />}>
-        <FundCard funds={funds} />
-        <ConditionCard />
-        <AppText variant="caption" color="secondary">
-          {t('alerts.scheduleNote')}
-        </AppText>
-        <DiscardGuard />
-      </Screen>
-    </Formik>
+    <EditorScreen
+      title={title}
+      initialValues={initialAlert}
+      schema={alertSchema}
+      onSave={submitAlert}
+      disabledReason={findDisabledReason()}
+      onDone={() => navigation.popTo('Alerts')}
+      deleteButton={
+        !isNew && {
+          label: t('alerts.delete'),
+          question: t('alerts.deleteQuestion'),
+          message: funds.getFundName(initialAlert.fundId),
+          onDelete: () => dispatch(deleteAlert.initiate(initialAlert.id)).unwrap(),
+        }
+      }
+    >
+      <AlertFields funds={funds} />
+    </EditorScreen>
   );
 }

@@ -2,8 +2,8 @@ import { MAX_ACTIVE_ALERT_COUNT } from '@banyan/domain/priceAlerts';
 import { useTranslation } from 'react-i18next';
 
 import { AlertCard } from './AlertCard';
+import { useEnableNotificationsAction } from './useEnableNotificationsAction';
 import { AppText, Banner, Button, EmptyState, ResourceView, Screen } from '../../components';
-import { useAlertNotifications } from '../../hooks/useAlertNotifications';
 import { useFunds } from '../../hooks/useFunds';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { combineResources, useResource } from '../../hooks/useResource';
@@ -11,7 +11,7 @@ import { getAlerts } from '../../services/alertService';
 
 function AlertList({ alerts, funds }) {
   const { t } = useTranslation();
-  const enableAction = useAlertNotifications().findEnableAction();
+  const enableAction = useEnableNotificationsAction();
   const activeCount = alerts.filter((alert) => alert.active).length;
   return (
     <>

@@ -1,9 +1,9 @@
 import { object } from 'yup';
 
-import { amountSchema, createDecimalSchema } from '../../utils/fieldSchemas';
+import { amountSchema, createDecimalSchema, createPercentSchema } from '../../utils/fieldSchemas';
 
 const ageSchema = createDecimalSchema({ min: 18, max: 110, decimalPlaces: 0 });
-const rateSchema = createDecimalSchema({ min: -10, max: 20, decimalPlaces: 2 });
+const rateSchema = createPercentSchema({ min: -10, max: 20, decimalPlaces: 2 });
 
 /** Returns the schema of an age above that in `earlierFieldName`. An age that is itself invalid is not compared. */
 function createLaterAgeSchema(earlierFieldName, message) {

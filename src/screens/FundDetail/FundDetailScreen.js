@@ -10,7 +10,7 @@ import { FactsheetPanel } from '../../components/FactsheetPanel/FactsheetPanel';
 import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButton';
 import { useFunds } from '../../hooks/useFunds';
 import { useLocale } from '../../hooks/useLocale';
-import { combineResources, useResource } from '../../hooks/useResource';
+import { combineResources, isNotFound, useResource } from '../../hooks/useResource';
 import { getFund, getFundPrices } from '../../services/fundService';
 
 export function FundDetailScreen({ navigation, route }) {
@@ -21,7 +21,7 @@ export function FundDetailScreen({ navigation, route }) {
   const detail = useResource(getFund, fundId);
   const prices = useResource(getFundPrices, { fundId, range });
 
-  if (['notFound', 'invalidRequest'].includes(detail.error?.code)) {
+  if (isNotFound(detail)) {
     return (
       <Screen title={t('funds.detail.title')}>
         <EmptyState

@@ -5,16 +5,14 @@ import { Article } from './Article';
 import { styles } from './styles';
 import { EmptyState, OfflineBanner, ResourceView, Screen, ScreenFrame } from '../../components';
 import { useNewsItem } from '../../hooks/useNews';
-
-// A malformed ID in a link is refused with 400.
-const UNAVAILABLE_ERROR_CODES = ['notFound', 'invalidRequest'];
+import { isNotFound } from '../../hooks/useResource';
 
 export function NewsDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const resource = useNewsItem(route.params.newsId);
   const title = t('common.tabs.News');
 
-  if (UNAVAILABLE_ERROR_CODES.includes(resource.error?.code)) {
+  if (isNotFound(resource)) {
     return (
       <Screen title={title}>
         <EmptyState
