@@ -42,7 +42,8 @@ test('an alert goes from the editor, through a price import, to a notification t
   app,
   server,
 }) => {
-  await app.open('/alerts');
+  await app.open('/funds');
+  await app.pressButton('Price Alerts');
   await expect(app.getByText('No price alerts yet')).toBeVisible();
   await app.auditScreen('alerts-empty');
   await app.pressButton('New alert');

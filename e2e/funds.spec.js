@@ -35,6 +35,8 @@ test('the list is searched in either language and filtered by scheme and risk cl
   await expect(rows).toHaveCount(2);
   await expect(rows.filter({ hasText: 'Index Tracking Fund' })).toHaveCount(2);
   await app.auditScreen('funds-filtered');
+  await searchField.fill('65');
+  await expect(app.getByText('Try another scheme or risk class.')).toBeVisible();
   await app.pressButton('Clear filters');
   await expect(app.getByText('Age 65 Plus Fund')).toBeVisible();
 });
@@ -55,6 +57,18 @@ test('a favourite appears on Home, survives a restart and is removed on Fund Det
   await app.pressButton('Remove Core Accumulation Fund from favourites');
   await app.pressButton('Back');
   await expect(cards).toHaveText([/^Age 65/, /^Balanced/]);
+});
+
+test('a name that two schemes use has its scheme wherever the schemes are mixed', async ({ app, server }) => {
+  await importRows(server, 'funds', [{ id: 'BVS-BAL', scheme_id: 'BVS', name_en: 'Balanced Fund' }]);
+  const items = ['BMT-BAL', 'withdrawn', 'BVS-BAL'].map((fundId) => ({ fundId }));
+  await app.open('/', { slices: { favourites: { items } } });
+  await expect(app.getByTestId('carousel').getByRole('button')).toHaveText([
+    /^Balanced Fund \(Banyan Master Trust Scheme\)HK\$/,
+    'Balanced Fund (Banyan Value Scheme)No price yet',
+  ]);
+  await app.pressButton('Factsheets');
+  await expect(app.getByText('Balanced Fund (Banyan Value Scheme)')).toBeVisible();
 });
 
 test('acceptance 9, offline cache: the fund list shows with its as-of time', async ({ app, server }) => {

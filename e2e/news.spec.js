@@ -77,7 +77,7 @@ test('a language change shows the Chinese items, and English where there is no t
     app,
     NEWS_ARTICLES.find((article) => !article.zh),
   );
-  await expect(getArticleFrame(app).getByText('只提供英文版本')).toBeVisible();
+  await expect(getArticleFrame(app).getByText('只有英文版')).toBeVisible();
 });
 
 test('an item that was listed but never opened can be read offline after a restart', async ({

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { useMemo } from 'react';
 
 import { useLocale } from './useLocale';
@@ -16,10 +17,20 @@ export function useFunds() {
     const fundsById = indexById(data?.items);
     const schemesById = indexById(data?.schemes);
     const getName = (record) => (record ? localiseField(record, 'name') : t('common.nameUnavailable'));
+    const getSchemeName = (schemeId) => getName(schemesById.get(schemeId));
+    const fundsByName = group(data?.items ?? [], getName);
     return {
       findFund: (fundId) => fundsById.get(fundId),
       getFundName: (fundId) => getName(fundsById.get(fundId)),
-      getSchemeName: (schemeId) => getName(schemesById.get(schemeId)),
+      getSchemeName,
+      /** For a list that mixes schemes: adds the scheme to a name that two of them use, as statutory names are. */
+      getUniqueFundName(fundId) {
+        const fund = fundsById.get(fundId);
+        const fundName = getName(fund);
+        return fundsByName.get(fundName)?.length > 1
+          ? t('funds.nameWithScheme', { fundName, schemeName: getSchemeName(fund.schemeId) })
+          : fundName;
+      },
     };
   }, [data, localiseField, t]);
 

@@ -11,8 +11,8 @@ import { FundPrice } from '../FundPrice/FundPrice';
 
 const CARD_WIDTH = 164;
 
-function FavouriteCard({ fund }) {
-  const { formatDate, localiseField } = useLocale();
+function FavouriteCard({ fund, name }) {
+  const { formatDate } = useLocale();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   return (
@@ -21,7 +21,7 @@ function FavouriteCard({ fund }) {
       style={[styles.card, { width: CARD_WIDTH * fontScale }]}
     >
       <AppText variant="caption" weight="medium" style={styles.name}>
-        {localiseField(fund, 'name')}
+        {name}
       </AppText>
       <Row style={styles.price}>
         <FundPrice fund={fund} />
@@ -65,7 +65,7 @@ function FavouriteCards({ favourites }) {
           contentContainerStyle={styles.cards}
         >
           {favouriteFunds.map((fund) => (
-            <FavouriteCard key={fund.id} fund={fund} />
+            <FavouriteCard key={fund.id} fund={fund} name={funds.getUniqueFundName(fund.id)} />
           ))}
         </ScrollView>
       )}

@@ -79,7 +79,7 @@ export function FundPicker({ funds, fundId, onSelect, onClose }) {
           ListEmptyComponent={
             <View style={[styles.column, styles.section]}>
               <ResourceView resource={funds}>
-                {() => <FundsEmptyState isFiltered={query !== ''} onClear={() => setQuery('')} />}
+                {() => <FundsEmptyState query={query} onClear={() => setQuery('')} />}
               </ResourceView>
             </View>
           }

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '..';
 
-/** The empty state of a fund list. With `isFiltered`, a search or filter hides the funds and `onClear` resets it. */
-export function FundsEmptyState({ isFiltered, onClear }) {
+/** The empty state of a fund list. `onClear` resets the search `query` and the filters. */
+export function FundsEmptyState({ query, hasFilters, onClear }) {
   const { t } = useTranslation();
-  if (!isFiltered) {
+  if (query === '' && !hasFilters) {
     return (
       <EmptyState
         icon="chart-box-outline"
@@ -18,7 +18,7 @@ export function FundsEmptyState({ isFiltered, onClear }) {
     <EmptyState
       icon="magnify"
       title={t('funds.noMatches.title')}
-      message={t('funds.noMatches.message')}
+      message={t(hasFilters ? 'funds.noMatches.filterMessage' : 'funds.noMatches.searchMessage')}
       action={{ label: t('funds.showAll'), variant: 'secondary', onPress: onClear }}
     />
   );

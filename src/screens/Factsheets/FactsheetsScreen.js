@@ -26,16 +26,29 @@ import { selectFavourites } from '../../store/favouritesSlice';
 import { formatFileSize } from '../../utils/factsheets';
 import { searchByName } from '../../utils/fundSearch';
 
-function useSections({ funds: { data, getSchemeName }, query, showsSavedCopies }) {
+function useSections({ funds, query, showsSavedCopies }) {
+  const { data, getFundName, getSchemeName, getUniqueFundName } = funds;
   const { t } = useTranslation();
   const accounts = useAccount().data?.accounts;
   const favourites = useSelector(selectFavourites);
   const copies = useSelector(selectSavedCopies);
   return useMemo(() => {
     const items = searchByName(showsSavedCopies ? copies : (data?.items ?? []), query);
-    if (!showsSavedCopies) return groupByRelevance(items, { accounts, favourites, getSchemeName, t });
+    const names = { getFundName, getSchemeName, getUniqueFundName };
+    if (!showsSavedCopies) return groupByRelevance(items, { accounts, favourites, names, t });
     return items.length > 0 ? [{ title: t('factsheets.sections.saved'), items }] : [];
-  }, [accounts, copies, data, favourites, getSchemeName, query, showsSavedCopies, t]);
+  }, [
+    accounts,
+    copies,
+    data,
+    favourites,
+    getFundName,
+    getSchemeName,
+    getUniqueFundName,
+    query,
+    showsSavedCopies,
+    t,
+  ]);
 }
 
 export function FactsheetsScreen() {
@@ -59,7 +72,7 @@ export function FactsheetsScreen() {
     showsSavedCopies ? (
       <SavedCopyRow key={item.id} copy={item} funds={funds} opener={opener} onShowOptions={showOptions} />
     ) : (
-      <FundFactsheetRow fund={item} opener={opener} onShowOptions={showOptions} />
+      <FundFactsheetRow fund={item.fund} fundName={item.name} opener={opener} onShowOptions={showOptions} />
     );
 
   const emptyState =
@@ -75,7 +88,7 @@ export function FactsheetsScreen() {
         }}
       />
     ) : (
-      <FundsEmptyState isFiltered={query !== ''} onClear={() => setQuery('')} />
+      <FundsEmptyState query={query} onClear={() => setQuery('')} />
     );
 
   return (

@@ -18,13 +18,13 @@ function selectCopyStatus(state, documentId) {
 }
 
 /** `opener` is the result of `useOpenFactsheet`. The screen owns it, because the list recycles its rows. */
-export function FundFactsheetRow({ fund, opener, onShowOptions }) {
+export function FundFactsheetRow({ fund, fundName, opener, onShowOptions }) {
   const locale = useLocale();
-  const { t, language, localiseField } = locale;
+  const { t, language } = locale;
   const factsheet = chooseFactsheet(fund.latestFactsheets, language);
   const isNew = useSelector((state) => selectHasNewEdition(state, fund));
   const copyStatus = useSelector((state) => factsheet && selectCopyStatus(state, getDocumentId(factsheet)));
-  const fundName = localiseField(fund, 'name');
+
   if (!factsheet) {
     return (
       <View style={styles.row}>

@@ -6,7 +6,7 @@ import { getFund } from '../../services/fundService';
 export function OptionsSheet({ fund, funds, onClose }) {
   const detail = useResource(getFund, fund.id);
   return (
-    <Sheet title={funds.getFundName(fund.id)} onClose={onClose}>
+    <Sheet title={funds.getUniqueFundName(fund.id)} onClose={onClose}>
       <FactsheetPanel fund={{ ...detail.data, ...fund }} funds={funds} />
     </Sheet>
   );

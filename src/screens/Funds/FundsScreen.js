@@ -54,6 +54,12 @@ export function FundsScreen({ navigation }) {
           <>
             <IconButton
               variant="header"
+              icon="bell-ring-outline"
+              label={t('alerts.title')}
+              onPress={() => navigation.navigate('Alerts')}
+            />
+            <IconButton
+              variant="header"
               icon="file-document-multiple-outline"
               label={t('factsheets.title')}
               onPress={() => navigation.navigate('Factsheets')}
@@ -97,7 +103,7 @@ export function FundsScreen({ navigation }) {
         }
         sections={sections}
         renderItem={(fund) => <FundRow fund={fund} latestPriceDate={latestPriceDate} />}
-        emptyState={<FundsEmptyState isFiltered={data?.items.length > 0} onClear={showAllFunds} />}
+        emptyState={<FundsEmptyState query={query} hasFilters={filterCount > 0} onClear={showAllFunds} />}
         listProps={{ ref: listRef, onScrollBeginDrag: Keyboard.dismiss }}
       />
       {isFilterSheetOpen && (

@@ -19,7 +19,7 @@ function HoldingRow({ holding, funds }) {
     >
       <View style={styles.holdingTitle}>
         <AppText variant="label" style={styles.fill}>
-          {funds.getFundName(fundId)}
+          {funds.getUniqueFundName(fundId)}
         </AppText>
         <Icon name="chevron-right" color="secondary" />
       </View>
