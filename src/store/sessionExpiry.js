@@ -3,6 +3,7 @@ import { SESSION_IDLE_TIMEOUT_MS, SESSION_REFRESH_INTERVAL_MS } from '@banyan/do
 import { activityRecorded, refreshTimeChanged, selectIsMember, selectLastActivityAt } from './sessionSlice';
 import { endSession } from './sessionThunks';
 import { selectIsOnboarded } from './settingsSlice';
+import { accessTokenRejected } from '../services/api';
 import { refreshSession } from '../services/authService';
 
 // Limits how often input rewrites the stored session.
@@ -24,7 +25,7 @@ const extendServerSession = () => async (dispatch, getState, services) => {
   const accessToken = services.credentials.getAccessToken();
   const { error } = await refreshSession(services, accessToken);
   if (!error || accessToken !== services.credentials.getAccessToken()) return;
-  await dispatch(error.status === 401 ? endSession() : refreshTimeChanged(lastRefreshAt));
+  dispatch(error.status === 401 ? accessTokenRejected() : refreshTimeChanged(lastRefreshAt));
 };
 
 /** Records user input, which is the only thing that keeps a session alive. */
