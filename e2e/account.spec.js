@@ -72,11 +72,15 @@ test('one account shows its holdings and direction, and a holding opens Fund Det
   await app.open('/account', { member });
   await app.getByRole('radio', 'Contribution').click();
   const holdingRows = app.getButton(/units ×/);
-  await expect(holdingRows).toContainText(account.holdings.map(({ value }) => formatAmount(value)));
-  await expect(holdingRows).toContainText(account.holdings.map(({ nav, percent }) => `HK$${nav}${percent}%`));
+  await expect(holdingRows).toContainText(
+    account.holdings.map(({ percent, value }) => `${percent}%${formatAmount(value)}`),
+  );
+  await expect(holdingRows).toContainText(account.holdings.map(({ nav }) => `× HK$${nav}`));
   for (const { fundId, percent } of account.direction) {
     const heldPercent = account.holdings.find((holding) => holding.fundId === fundId).percent;
-    await expect(app.getByTestId('directionCard')).toContainText(`${percent}%held ${heldPercent}%`);
+    await expect(app.getByTestId('directionCard')).toContainText(
+      `Now ${heldPercent}% of holdings${percent}%`,
+    );
   }
   await app.auditScreen('account-single');
   await holdingRows.first().click();

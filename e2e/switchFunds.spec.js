@@ -85,7 +85,7 @@ test('acceptance 4, switch submission: History shows it as Submitted, and Accoun
   await expect(app.getByText('Switch submitted')).toBeHidden();
   const directionCard = app.getByTestId('directionCard');
   await expect(directionCard).toContainText(
-    /Global Bond Fund60%held 60\.00%.*Hong Kong Equity Fund40%held 40\.00%/,
+    /Global Bond FundNow 60\.00% of holdings60%.*Hong Kong Equity FundNow 40\.00% of holdings40%/,
   );
   await expect(directionCard).not.toContainText('Core Accumulation Fund');
   await tapNotification(app, await waitForNotification(app, 'Your fund switch is completed'));

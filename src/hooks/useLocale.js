@@ -13,6 +13,13 @@ export function useLocale() {
       t,
       language,
       formatDate: (value, patternName, zone) => formatDate(value, language, patternName, zone),
+      formatDateRange: (startDate, endDate) =>
+        startDate === endDate
+          ? formatDate(endDate, language)
+          : t('common.dateRange', {
+              startDate: formatDate(startDate, language),
+              endDate: formatDate(endDate, language),
+            }),
       /** Returns `record.<fieldName>_en` or `record.<fieldName>_zh`. */
       localiseField: (record, fieldName) => getLocalisedField(record, fieldName, language),
       /** Returns the API's reason for a request's `error`, or the app's own text for its code. */

@@ -12,6 +12,11 @@ function describeRequestError({ response, code }) {
   };
 }
 
+/** Whether a request that failed with `error` may nevertheless have been applied. */
+export function isOutcomeUnknown({ code, status }) {
+  return code === 'timeout' || code === 'unreachable' || status >= 500;
+}
+
 export function createApiClient({ apiUrl, credentials }) {
   const httpClient = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
   return {

@@ -1,7 +1,6 @@
 import { api } from './api';
-
-// A change stays pending this long, so the second tap of a double tap cannot land on the opposite button.
-const MIN_PENDING_DURATION_MS = 400;
+import { isOutcomeUnknown } from './apiClient';
+import { delayPastDoubleTap } from '../utils/doubleTap';
 
 /** Registrations outlive the session, for use at the venue. */
 export const REGISTRATIONS_CACHE_POLICY = { scope: 'member', isPinned: true };
@@ -23,11 +22,11 @@ const CHANGES = {
 
 const getSeminarUrl = (seminarId) => `/seminars/${encodeURIComponent(seminarId)}`;
 
-/** Any failure but a refusal leaves the outcome unknown, so the seminar's current state decides it. */
+/** If a failure leaves the outcome unknown, the seminar's current state decides it. */
 async function sendChange({ seminarId, action }, sendRequest) {
   const { method, path, isApplied } = CHANGES[action];
   const result = await sendRequest({ method, url: `${getSeminarUrl(seminarId)}/${path}` });
-  if (!result.error || result.error.status < 500 || result.error.code === 'sessionEnded') return result;
+  if (!result.error || !isOutcomeUnknown(result.error)) return result;
   const reloadResult = await sendRequest({ url: getSeminarUrl(seminarId) });
   return reloadResult.data && isApplied(reloadResult.data) ? reloadResult : result;
 }
@@ -58,12 +57,8 @@ export const { getSeminars, getSeminar, getSeminarRegistrations, changeRegistrat
 
       /** Takes `{ seminarId, action }`, where `action` is a key of CHANGES. A failure also refreshes the seminars. */
       changeRegistration: build.mutation({
-        async queryFn(change, _queryApi, _extraOptions, sendRequest) {
-          const delay = new Promise((resolve) => setTimeout(resolve, MIN_PENDING_DURATION_MS));
-          const result = await sendChange(change, sendRequest);
-          await delay;
-          return result;
-        },
+        queryFn: (change, _queryApi, _extraOptions, sendRequest) =>
+          delayPastDoubleTap(sendChange(change, sendRequest)),
         invalidatesTags: ['Seminars'],
       }),
     }),

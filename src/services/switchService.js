@@ -29,6 +29,11 @@ export const { getSwitches, getPendingSwitches, getSwitch, previewSwitch, submit
 
       previewSwitch: build.query({
         query: (instruction) => ({ method: 'POST', url: '/switches/preview', data: instruction }),
+        async onQueryStarted(_instruction, { dispatch, queryFulfilled }) {
+          const { error } = await queryFulfilled.catch((rejection) => rejection);
+          // The form checks the same rules, so a conflict means that its account or pending switches are stale.
+          if (error?.status === 409) dispatch(api.util.invalidateTags(['Account', 'Switches']));
+        },
         keepUnusedDataFor: 0,
       }),
 

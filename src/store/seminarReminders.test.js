@@ -56,7 +56,7 @@ test('reminders follow the setting and the language, outlive the session and go 
   expect(listReminders()).toEqual([]);
   await dispatch(kindToggled('seminar'));
   await dispatch(languageSelected('zh-Hant'));
-  expect(listReminders().map(([title]) => title)).toEqual(['明天舉行：市場展望', '1 小時後開始：市場展望']);
+  expect(listReminders().map(([title]) => title)).toEqual(['明天舉行：市場展望', '1小時後開始：市場展望']);
   await dispatch(signOut());
   expect(listReminders()).toEqual([]);
   await dispatch(buildMessage());

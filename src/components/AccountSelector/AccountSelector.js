@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccountLabels } from '../../hooks/useAccountLabels';
+import { sortClosedLast } from '../../utils/accounts';
 import { ChipGroup } from '../ChipGroup/ChipGroup';
 
 /** Header chips that select one of `accounts`, or all of them as `undefined`. One account needs no selector. */
@@ -10,7 +11,7 @@ export function AccountSelector({ accounts, accountNo, onChange }) {
   if (accounts.length < 2) return null;
   const options = [
     { value: undefined, label: t('account.allAccounts') },
-    ...accounts.map((account) => ({
+    ...sortClosedLast(accounts).map((account) => ({
       value: account.accountNo,
       label: getShortAccountName(account, accounts),
     })),

@@ -1,16 +1,14 @@
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { object } from 'yup';
 
 import { useLocale } from '../../hooks/useLocale';
 import { enableBiometrics } from '../../store/biometricThunks';
 import { Banner } from '../Banner/Banner';
 import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
-import { OTP_CODE_SCHEMA, OtpField } from '../OtpField/OtpField';
+import { OtpField } from '../OtpField/OtpField';
+import { getOtpFieldError, OTP_FORM } from '../OtpField/otpForm';
 import { showToast } from '../Toast/showToast';
-
-const OTP_FORM_SCHEMA = object({ otpCode: OTP_CODE_SCHEMA });
 
 /** Asks for consent to biometric unlock, then for a one-time code if the server requires one, and enrols. */
 export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
@@ -23,11 +21,12 @@ export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
     setError(null);
     const promptMessage = t('biometrics.enrolment.prompt');
     const result = await dispatch(enableBiometrics({ otpCode: otpCode || undefined, promptMessage }));
+    const otpFieldError = getOtpFieldError(result.error);
     if (result.error?.code === 'otpRequired') {
       resetForm();
       setIsOtpRequired(true);
-    } else if (result.error?.code.startsWith('otp')) {
-      setFieldError('otpCode', { key: 'biometrics.otp.refusal', values: { reason: result.error.reason } });
+    } else if (otpFieldError) {
+      setFieldError('otpCode', otpFieldError);
     } else if (result.error) {
       setError(result.error);
     } else if (result.isCancelled) {
@@ -41,8 +40,8 @@ export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
   }
 
   const form = useFormik({
-    initialValues: { otpCode: '' },
-    validationSchema: isOtpRequired ? OTP_FORM_SCHEMA : undefined,
+    initialValues: OTP_FORM.initialValues,
+    validationSchema: isOtpRequired ? OTP_FORM.validationSchema : undefined,
     onSubmit: submitEnrolment,
   });
 
@@ -65,7 +64,7 @@ export function EnrolmentDialog({ method, cancelLabel, onCancel, onEnabled }) {
     >
       {isOtpRequired ? (
         <FormikProvider value={form}>
-          <OtpField name="otpCode" purpose="biometricEnrolment" />
+          <OtpField purpose="biometricEnrolment" />
         </FormikProvider>
       ) : (
         <Banner icon="shield-check-outline" message={t('biometrics.enrolment.warning')} />

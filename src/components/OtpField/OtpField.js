@@ -1,7 +1,6 @@
 import { useField } from 'formik';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { string } from 'yup';
 
 import { styles } from './styles';
 import { useLocale } from '../../hooks/useLocale';
@@ -13,12 +12,10 @@ import { TextButton } from '../TextButton/TextButton';
 // The API's limit. It accepts spaces, hyphens and full-width digits, and names any other fault.
 const MAX_CODE_LENGTH = 32;
 
-export const OTP_CODE_SCHEMA = string().trim().required('biometrics.otp.required');
-
-/** The Formik field `name` for a code that it sends by SMS on mounting. `purpose` is that of `POST /auth/otp`. */
-export function OtpField({ name, purpose = 'switch' }) {
+/** The field of an OTP_FORM. It sends the code by SMS on mounting. `purpose` is that of `POST /auth/otp`. */
+export function OtpField({ purpose }) {
   const { t, describeError } = useLocale();
-  const [, , { setValue, setTouched }] = useField(name);
+  const [, , { setValue, setTouched }] = useField('otpCode');
   const [sendCode, { data: delivery, error }] = sendOtp.useMutation();
   const [isResent, setIsResent] = useState(false);
   const isSending = !delivery && !error;
@@ -34,7 +31,7 @@ export function OtpField({ name, purpose = 'switch' }) {
     sendCode(purpose);
   }
 
-  const sentKey = isResent ? 'biometrics.otp.resent' : 'biometrics.otp.sent';
+  const sentKey = isResent ? 'session.otp.resent' : 'session.otp.sent';
   return (
     <View>
       {error ? (
@@ -42,20 +39,20 @@ export function OtpField({ name, purpose = 'switch' }) {
       ) : (
         <Banner
           icon="message-text-outline"
-          message={isSending ? t('biometrics.otp.sending') : t(sentKey, { mobile: delivery.maskedMobile })}
+          message={isSending ? t('session.otp.sending') : t(sentKey, { mobile: delivery.maskedMobile })}
           style={styles.status}
         />
       )}
       <TextField
-        name={name}
-        label={t('biometrics.otp.label')}
+        name="otpCode"
+        label={t('session.otp.label')}
         inputMode="numeric"
         autoComplete="one-time-code"
         maxLength={MAX_CODE_LENGTH}
       />
       <TextButton
         icon="refresh"
-        label={t('biometrics.otp.resend')}
+        label={t('session.otp.resend')}
         disabled={isSending}
         onPress={resendCode}
         style={styles.resendButton}

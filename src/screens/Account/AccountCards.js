@@ -3,30 +3,24 @@ import { useState } from 'react';
 import { AccountDetailsCard } from './AccountDetailsCard';
 import { AccountListCard } from './AccountListCard';
 import { AccountStatusNotice } from './AccountStatusNotice';
-import { listFundIds } from './accountView';
 import { DirectionCard } from './DirectionCard';
 import { HoldingsCard } from './HoldingsCard';
 import { LatestContributionCard } from './LatestContributionCard';
 import { ReturnCard } from './ReturnCard';
 import { StatementCard } from './statement/StatementCard';
 import { PendingSwitchBanner } from '../../components/PendingSwitchBanner/PendingSwitchBanner';
-import { getSeriesColor } from '../../theme';
-
-/** Returns `funds` with `getFundColor`, which gives a fund the same colour in every card and account. */
-function addFundColors(funds, overview) {
-  const fundIds = listFundIds([
-    ...overview.holdings,
-    ...overview.accounts.flatMap(({ direction }) => direction),
-  ]);
-  return { ...funds, getFundColor: (fundId) => getSeriesColor(fundIds.indexOf(fundId)) };
-}
+import { listOpenAccounts } from '../../utils/accounts';
+import { addFundColors } from '../../utils/allocations';
 
 export function AccountCards({ overview, view, funds, onSelectAccount }) {
   const [period, setPeriod] = useState('Max');
   // A newer account may lack the selected period. The last period is always Max.
   const periodReturn = view.returns.find((candidate) => candidate.period === period) ?? view.returns.at(-1);
-  const coloredFunds = addFundColors(funds, overview);
-  const openAccounts = view.accounts.filter(({ status }) => status !== 'closed');
+  const coloredFunds = addFundColors(funds, [
+    overview.holdings,
+    ...overview.accounts.map(({ direction }) => direction),
+  ]);
+  const openAccounts = listOpenAccounts(view.accounts);
 
   return (
     <>
@@ -38,14 +32,9 @@ export function AccountCards({ overview, view, funds, onSelectAccount }) {
         <AccountListCard accounts={view.accounts} funds={funds} onSelect={onSelectAccount} />
       )}
       {view.holdings.length > 0 && <HoldingsCard view={view} funds={coloredFunds} />}
-      {openAccounts.map((account) => (
-        <DirectionCard
-          key={account.accountNo}
-          account={account}
-          funds={coloredFunds}
-          isAccountNamed={!view.account}
-        />
-      ))}
+      {openAccounts.length > 0 && (
+        <DirectionCard accounts={openAccounts} funds={coloredFunds} hasAccountNames={!view.account} />
+      )}
       {view.account && <AccountDetailsCard account={view.account} funds={funds} />}
       {periodReturn && (
         <StatementCard

@@ -25,11 +25,11 @@ function AccountRow({ account, schemeName, onPress }) {
         <AppText variant="caption" color="secondary" style={styles.fill}>
           {detailLines.filter(Boolean).join('\n')}
         </AppText>
-        {account.status !== 'active' && (
-          <Badge tone="neutral" label={t(`account.statuses.${account.status}`)} />
-        )}
         <Icon name="chevron-right" color="secondary" />
       </View>
+      {account.status !== 'active' && (
+        <Badge tone="neutral" label={t(`account.statuses.${account.status}`)} />
+      )}
     </Touchable>
   );
 }
@@ -37,7 +37,7 @@ function AccountRow({ account, schemeName, onPress }) {
 export function AccountListCard({ accounts, funds, onSelect }) {
   const { t } = useTranslation();
   return (
-    <Card title={t('account.yourAccounts')} style={styles.rowsCard}>
+    <Card title={t('account.yourAccounts')} isList>
       <DividedList>
         {accounts.map((account) => (
           <AccountRow

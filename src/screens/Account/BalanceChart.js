@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { styles } from './styles';
-import { AppText, Banner, DateChart, LegendLabel, Row, SkeletonLines } from '../../components';
+import { Banner, ChartReadout, DateChart, SkeletonLines } from '../../components';
 import { useLocale } from '../../hooks/useLocale';
 import { useMemberAmounts } from '../../hooks/useMemberAmounts';
 import { useResource } from '../../hooks/useResource';
@@ -24,23 +24,16 @@ function Readout({ item, hasOpeningValue }) {
     ),
   };
   return (
-    <View style={styles.readout}>
-      <AppText variant="caption" color="secondary">
-        {formatDate(item.date)}
-      </AppText>
-      {SERIES.map(({ key, color }) => (
-        <Row key={key}>
-          <LegendLabel variant="caption" color={color} label={labels[key]} style={styles.fill} />
-          <AppText variant="caption" weight="semibold">
-            {formatAmount(item[key])}
-          </AppText>
-        </Row>
-      ))}
-    </View>
+    <ChartReadout
+      title={formatDate(item.date)}
+      series={SERIES}
+      getLabel={(key) => labels[key]}
+      formatValue={(key) => formatAmount(item[key])}
+    />
   );
 }
 
-export function BalanceChart({ accountNo, periodReturn: { period } }) {
+export function BalanceChart({ accountNo, period }) {
   const { t, language, formatDate } = useLocale();
   const { areAmountsHidden, formatAmount } = useMemberAmounts();
   const { data, error, isLoading, refetch } = useResource(getAccountHistory, { accountNo, period });

@@ -1,65 +1,49 @@
 import { View } from 'react-native';
 
-import { compareDirectionWithHoldings } from './accountView';
 import { styles } from './styles';
-import { AllocationBar, AppText, Banner, Card, LegendLabel } from '../../components';
-import { FactsheetButton } from '../../components/FactsheetButton/FactsheetButton';
+import { AllocationBar, AppText, Banner, Card, DividedList } from '../../components';
+import { AllocationRow } from '../../components/AllocationRow/AllocationRow';
 import { useAccountLabels } from '../../hooks/useAccountLabels';
 import { useLocale } from '../../hooks/useLocale';
-import { formatPercent } from '../../utils/formatNumbers';
+import { buildSegments, findPercent, listFundIds } from '../../utils/allocations';
 
-function DirectionRow({ row: { fundId, directionPercent, heldPercent }, hasHoldings, funds }) {
+function DirectionRows({ account: { direction, holdings }, funds }) {
   const { t } = useLocale();
-  const fund = funds.findFund(fundId);
-  return (
-    <View style={styles.directionRow}>
-      <View accessible role="group" style={[styles.inline, styles.fill]}>
-        <LegendLabel
-          color={funds.getFundColor(fundId)}
-          label={funds.getFundName(fundId)}
-          style={styles.fill}
-        />
-        <View>
-          <AppText variant="strong" align="right">{`${directionPercent}%`}</AppText>
-          {hasHoldings && (
-            <AppText variant="caption" color="secondary" align="right">
-              {t('account.direction.held', { percent: formatPercent(heldPercent) })}
-            </AppText>
-          )}
-        </View>
-      </View>
-      {fund && <FactsheetButton fund={fund} isIconOnly />}
-    </View>
-  );
+  return listFundIds(direction, holdings).map((fundId) => (
+    <AllocationRow key={fundId} fundId={fundId} percent={findPercent(direction, fundId) ?? 0} funds={funds}>
+      {holdings.length > 0 && (
+        <AppText variant="caption" color="secondary">
+          {t('account.currentShare.holdings', { percent: findPercent(holdings, fundId) ?? 0 })}
+        </AppText>
+      )}
+    </AllocationRow>
+  ));
 }
 
-export function DirectionCard({ account, funds, isAccountNamed }) {
+function AccountDirection({ account, funds, hasAccountName }) {
   const { t, formatDate } = useLocale();
   const { getAccountName } = useAccountLabels();
-  const { direction, directionEffectiveDate, directionStrategy, holdings } = account;
-  const segments = direction.map(({ fundId, percent }) => ({
-    value: Number(percent),
-    color: funds.getFundColor(fundId),
-  }));
-
+  const { accountNo, direction, directionEffectiveDate, directionStrategy } = account;
+  const hasDirection = direction.length > 0;
   return (
-    <Card
-      title={t('account.direction.title')}
-      subtitle={isAccountNamed && `${getAccountName(account)} · ${account.accountNo}`}
-      testID="directionCard"
-    >
-      {direction.length === 0 ? (
-        <AppText color="secondary">{t('account.direction.none')}</AppText>
-      ) : (
-        <>
-          <AllocationBar segments={segments} />
-          <AppText variant="caption" color="secondary">
-            {t('account.direction.effective', { date: formatDate(directionEffectiveDate) })}
+    <View style={styles.accountDirection}>
+      <View>
+        {hasAccountName && (
+          <AppText variant="strong" role="heading" aria-level={3}>
+            {`${getAccountName(account)}\u00a0· ${accountNo}`}
           </AppText>
-          <View style={styles.paragraph}>
-            {compareDirectionWithHoldings(account).map((row) => (
-              <DirectionRow key={row.fundId} row={row} hasHoldings={holdings.length > 0} funds={funds} />
-            ))}
+        )}
+        <AppText variant="caption" color="secondary">
+          {hasDirection
+            ? t('account.direction.effective', { date: formatDate(directionEffectiveDate) })
+            : t('account.direction.none')}
+        </AppText>
+      </View>
+      {hasDirection && (
+        <>
+          <AllocationBar segments={buildSegments(direction, funds)} />
+          <View>
+            <DirectionRows account={account} funds={funds} />
           </View>
         </>
       )}
@@ -68,8 +52,32 @@ export function DirectionCard({ account, funds, isAccountNamed }) {
           icon="shield-check-outline"
           title={t('disclosures.defaultStrategy.title')}
           message={t('account.direction.defaultStrategy')}
+          style={styles.strategyBanner}
         />
       )}
+    </View>
+  );
+}
+
+export function DirectionCard({ accounts, funds, hasAccountNames }) {
+  const { t } = useLocale();
+  return (
+    <Card
+      isList
+      title={t('account.direction.title')}
+      subtitle={t('account.direction.subtitle')}
+      testID="directionCard"
+    >
+      <DividedList>
+        {accounts.map((account) => (
+          <AccountDirection
+            key={account.accountNo}
+            account={account}
+            funds={funds}
+            hasAccountName={hasAccountNames}
+          />
+        ))}
+      </DividedList>
     </Card>
   );
 }

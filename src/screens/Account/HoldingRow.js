@@ -7,6 +7,7 @@ import { FactsheetButton } from '../../components/FactsheetButton/FactsheetButto
 import { useLocale } from '../../hooks/useLocale';
 import { useMemberAmounts } from '../../hooks/useMemberAmounts';
 import { formatPercent, formatPrice } from '../../utils/formatNumbers';
+import { describeRiskClass, joinCaption } from '../../utils/fundLabels';
 
 function Caption(props) {
   return <AppText variant="caption" color="secondary" {...props} />;
@@ -27,30 +28,23 @@ export function HoldingRow({ holding: { fundId, units, nav, navDate, value, perc
             label={funds.getFundName(fundId)}
             style={styles.fill}
           />
-          <AppText variant="strong">{formatAmount(value)}</AppText>
-        </View>
-        <View style={styles.splitRow}>
-          <Caption style={styles.fill}>
-            {t('account.holdings.unitsAtPrice', { units: formatUnits(units), price: formatPrice(nav) })}
-          </Caption>
-          <Caption>{formatPercent(percent)}</Caption>
+          <AppText variant="label">{formatPercent(percent)}</AppText>
         </View>
         <Row>
-          <Caption>{t('common.asAt', { date: formatDate(navDate) })}</Caption>
+          <AppText variant="heading">{formatAmount(value)}</AppText>
           <Caption>
             {t(Number(gain) < 0 ? 'account.holdings.loss' : 'account.holdings.gain')}{' '}
             <ChangeText variant="caption" weight="medium" value={gain} formatValue={formatAmount} />
           </Caption>
         </Row>
+        <Caption>
+          {t('account.holdings.unitsAtPrice', { units: formatUnits(units), price: formatPrice(nav) })}
+        </Caption>
+        <Caption>
+          {joinCaption([t('common.asAt', { date: formatDate(navDate) }), fund && describeRiskClass(fund, t)])}
+        </Caption>
       </Touchable>
-      {fund && (
-        <Row>
-          <FactsheetButton fund={fund} />
-          <Caption>
-            {fund.riskClass ? t('common.riskClass', { riskClass: fund.riskClass }) : t('common.notRated')}
-          </Caption>
-        </Row>
-      )}
+      {fund && <FactsheetButton fund={fund} />}
     </View>
   );
 }

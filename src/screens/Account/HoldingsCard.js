@@ -7,21 +7,18 @@ import { SourceBalancesSheet } from './SourceBalancesSheet';
 import { styles } from './styles';
 import { Card, DividedList, DonutChart, FigureTile, TextButton } from '../../components';
 import { useMemberAmounts } from '../../hooks/useMemberAmounts';
+import { buildSegments } from '../../utils/allocations';
 import { formatPercent } from '../../utils/formatNumbers';
 
 export function HoldingsCard({ view, funds }) {
   const { t } = useTranslation();
   const { formatAmount } = useMemberAmounts();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
-  const segments = view.holdings.map(({ fundId, percent }) => ({
-    label: funds.getFundName(fundId),
-    value: Number(percent),
-    color: funds.getFundColor(fundId),
-  }));
+  const segments = buildSegments(view.holdings, funds);
   const shares = segments.map(({ label, value }) => `${label} ${formatPercent(value)}`).join(', ');
 
   return (
-    <Card title={t('account.holdings.title')} style={styles.rowsCard}>
+    <Card title={t('account.holdings.title')} isList>
       <DividedList>
         <View style={styles.holdingsSummary}>
           <DonutChart segments={segments} summary={t('account.holdings.chartSummary', { shares })} />

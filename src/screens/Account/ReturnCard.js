@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -9,10 +8,10 @@ import { Reconciliation } from './Reconciliation';
 import { ReturnExplanationSheet } from './ReturnExplanationSheet';
 import { styles } from './styles';
 import { AppText, Card, ChangeText, IconButton } from '../../components';
-import { useAccountLabels } from '../../hooks/useAccountLabels';
+import { useLocale } from '../../hooks/useLocale';
 
 function RateOfReturn({ periodReturn: { rateOfReturn, annualised, unavailableReason } }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (rateOfReturn === null) {
     return (
       <>
@@ -32,8 +31,7 @@ function RateOfReturn({ periodReturn: { rateOfReturn, annualised, unavailableRea
 }
 
 export function ReturnCard({ view, periodReturn, onPeriodChange }) {
-  const { t } = useTranslation();
-  const { formatDateRange } = useAccountLabels();
+  const { t, formatDateRange } = useLocale();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   return (
     <Card
@@ -60,7 +58,7 @@ export function ReturnCard({ view, periodReturn, onPeriodChange }) {
         onChange={onPeriodChange}
       />
       {periodReturn.startDate !== periodReturn.endDate && (
-        <BalanceChart accountNo={view.account?.accountNo} periodReturn={periodReturn} />
+        <BalanceChart accountNo={view.account?.accountNo} period={periodReturn.period} />
       )}
       <Divider />
       <Reconciliation periodReturn={periodReturn} />

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Columns } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { isClosed } from '../../utils/accounts';
 
 function getDisabledReasonKey(accounts, isOnline) {
-  if (accounts.every(({ status }) => status === 'closed')) return 'account.switchDisabled.closed';
+  if (accounts.every(isClosed)) return 'account.switchDisabled.closed';
   return isOnline ? null : 'account.switchDisabled.offline';
 }
 

@@ -1,21 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   paragraph: { gap: SPACING.xs },
   figureRows: { gap: SPACING.sm },
-  rowsCard: { gap: 0, paddingBottom: SPACING.xs },
   cornerButton: { marginRight: -SPACING.md },
   rate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  readout: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-    backgroundColor: COLORS.tile,
-  },
   // The height of the loaded chart, so that the figures below it do not move.
   chartSkeleton: { height: 256, justifyContent: 'center' },
   accountRow: { gap: SPACING.xs / 2, paddingVertical: SPACING.md },
@@ -30,5 +23,6 @@ export const styles = StyleSheet.create({
   vestedBalance: { flexGrow: 1 },
   holding: { gap: SPACING.xs / 2, paddingTop: SPACING.md },
   splitRow: { flexDirection: 'row', gap: SPACING.sm },
-  directionRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  accountDirection: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  strategyBanner: { marginBottom: SPACING.xs },
 });

@@ -10,6 +10,12 @@ export const styles = StyleSheet.create({
     backgroundColor: COLORS.onNavySurface,
   },
   promptCard: { gap: SPACING.md, paddingVertical: SPACING.lg },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
-  shortcut: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: SPACING.xs },
+  shortcuts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    rowGap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
+  shortcut: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: SPACING.xs },
 });

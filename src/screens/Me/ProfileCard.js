@@ -18,7 +18,7 @@ export function ProfileCard() {
         <ListRow
           icon="account"
           title={member ? localiseField(member, 'name') : t('me.schemeMember')}
-          subtitle={t('me.memberNumber', { memberId })}
+          subtitle={t('me.memberId', { memberId })}
           onPress={() => navigation.navigate('Account')}
         />
       ) : (

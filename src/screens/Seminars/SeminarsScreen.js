@@ -1,35 +1,31 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SeminarCard } from './SeminarCard';
 import { useUpcomingTab } from './useUpcomingTab';
-import { ChipGroup, SectionListScreen } from '../../components';
+import { ChipGroup, SectionListScreen, useScrollReset } from '../../components';
 import { SeminarEmptyState } from '../../components/Seminar/SeminarEmptyState';
 import { StoredRegistrationsBanner } from '../../components/Seminar/StoredRegistrationsBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSeminarClock } from '../../hooks/useSeminarClock';
 import { useSeminarRegistrations } from '../../hooks/useSeminars';
 import { selectIsMember } from '../../store/sessionSlice';
-import { splitRegistrations } from '../../utils/seminarLists';
+import { NO_FILTERS, splitRegistrations } from '../../utils/seminarLists';
 
 export function SeminarsScreen() {
   const { t } = useTranslation();
   const now = useSeminarClock();
   const isMember = useSelector(selectIsMember);
   const isOnline = useIsOnline();
-  const listRef = useRef(null);
   const [tabName, setTabName] = useState(isMember ? 'upcoming' : 'registrations');
-  const upcomingTab = useUpcomingTab(now);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const listRef = useScrollReset(tabName, filters);
+  const upcomingTab = useUpcomingTab({ now, filters, setFilters });
   const resource = useSeminarRegistrations();
   const registrations = resource.data ?? [];
   const registrationGroups = splitRegistrations(registrations, now);
   const registrationCount = registrationGroups.upcoming.filter(({ status }) => status === 'scheduled').length;
-
-  function selectTab(name) {
-    setTabName(name);
-    listRef.current?.scrollToTop();
-  }
 
   const registrationsTab = {
     resource,
@@ -37,7 +33,7 @@ export function SeminarsScreen() {
       .filter(([, items]) => items.length > 0)
       .map(([name, items]) => ({ title: t(`seminars.sections.${name}`), items })),
     listHeader: !isMember && isOnline && resource.asOf && <StoredRegistrationsBanner asOf={resource.asOf} />,
-    emptyState: <SeminarEmptyState name="registrations" onPress={() => selectTab('upcoming')} />,
+    emptyState: <SeminarEmptyState name="registrations" onPress={() => setTabName('upcoming')} />,
   };
   // With neither a session nor stored registrations, both tabs ask for sign-in.
   const canShowRegistrations = isMember || resource.isLoading || resource.data;
@@ -59,7 +55,7 @@ export function SeminarsScreen() {
             },
           ]}
           value={tabName}
-          onChange={selectTab}
+          onChange={setTabName}
         />
       }
       hasItemCards

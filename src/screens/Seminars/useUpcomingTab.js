@@ -11,12 +11,11 @@ import { selectIsMember } from '../../store/sessionSlice';
 import { filterUpcomingSeminars, groupByMonth, hasFilters, NO_FILTERS } from '../../utils/seminarLists';
 
 /** Returns the SectionListScreen props of the upcoming seminars. */
-export function useUpcomingTab(now) {
+export function useUpcomingTab({ now, filters, setFilters }) {
   const { t, formatDate } = useLocale();
   const navigation = useNavigation();
   const isMember = useSelector(selectIsMember);
   const resource = useUpcomingSeminars();
-  const [filters, setFilters] = useState(NO_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!isMember) {

@@ -1,26 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { styles } from './styles';
-import { AllocationBar, AppText, Card, LegendLabel } from '../../components';
-import { getSeriesColor } from '../../theme';
+import { AllocationBar, Card } from '../../components';
+import { AllocationRow } from '../../components/AllocationRow/AllocationRow';
+import { addFundColors, buildSegments } from '../../utils/allocations';
 
 export function TargetsCard({ targets, funds }) {
   const { t } = useTranslation();
-  const segments = targets.map(({ fundId, percent }, index) => ({
-    fundId,
-    value: percent,
-    color: getSeriesColor(index),
-  }));
+  const coloredFunds = addFundColors(funds, [targets]);
   return (
     <Card title={t('switches.detail.targets')} testID="switchTargets">
-      <AllocationBar segments={segments} />
-      {segments.map(({ fundId, value, color }) => (
-        <View key={fundId} accessible role="group" style={styles.target}>
-          <LegendLabel color={color} label={funds.getFundName(fundId)} style={styles.fundName} />
-          <AppText variant="strong">{`${value}%`}</AppText>
-        </View>
-      ))}
+      <AllocationBar segments={buildSegments(targets, coloredFunds)} />
+      <View>
+        {targets.map(({ fundId, percent }) => (
+          <AllocationRow key={fundId} fundId={fundId} percent={percent} funds={coloredFunds} />
+        ))}
+      </View>
     </Card>
   );
 }

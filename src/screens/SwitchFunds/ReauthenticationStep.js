@@ -1,27 +1,24 @@
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
-import { object } from 'yup';
 
 import { StepScreen } from './StepScreen';
 import { styles } from './styles';
 import { useSwitchSubmission } from './useSwitchSubmission';
 import { AppText, Banner, Card, TextButton } from '../../components';
 import { getMethodIcon } from '../../components/Biometrics/methodIcon';
-import { OTP_CODE_SCHEMA, OtpField } from '../../components/OtpField/OtpField';
+import { OtpField } from '../../components/OtpField/OtpField';
+import { OTP_FORM } from '../../components/OtpField/otpForm';
 import { SwitchSummary } from '../../components/SwitchSummary/SwitchSummary';
 import { useBiometricCapability } from '../../hooks/useBiometricCapability';
 import { useLocale } from '../../hooks/useLocale';
-
-const CODE_FORM = { initialValues: { otpCode: '' }, validationSchema: object({ otpCode: OTP_CODE_SCHEMA }) };
+import { isOutcomeUnknown } from '../../services/apiClient';
 
 function SubmissionError({ error }) {
   const { t, describeError } = useLocale();
-  // Without a response from the API, the switch may or may not be stored.
-  const isOutcomeUnknown = ['timeout', 'unreachable'].includes(error.code);
   return (
     <Banner
       tone="error"
-      message={isOutcomeUnknown ? t('switches.reauthentication.outcomeUnknown') : describeError(error)}
+      message={isOutcomeUnknown(error) ? t('switches.reauthentication.outcomeUnknown') : describeError(error)}
     />
   );
 }
@@ -32,7 +29,7 @@ export function ReauthenticationStep({ account, instruction, onSubmitted }) {
   const { run, isPending, error, isBiometricEnabled } = useSwitchSubmission(instruction, (result) =>
     onSubmitted({ ...fundSwitch, ...result }),
   );
-  const codeForm = useFormik({ ...CODE_FORM, onSubmit: run });
+  const codeForm = useFormik({ ...OTP_FORM, onSubmit: run });
   const biometricIcon = getMethodIcon(useBiometricCapability().method);
   const [prefersCode, setPrefersCode] = useState(false);
   const usesCode = prefersCode || !isBiometricEnabled;
@@ -48,7 +45,7 @@ export function ReauthenticationStep({ account, instruction, onSubmitted }) {
         <AppText>{t(`switches.reauthentication.${usesCode ? 'codeMessage' : 'biometricMessage'}`)}</AppText>
         {usesCode && (
           <FormikProvider value={codeForm}>
-            <OtpField name="otpCode" />
+            <OtpField purpose="switch" />
           </FormikProvider>
         )}
         {isBiometricEnabled && (

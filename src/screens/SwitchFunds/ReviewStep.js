@@ -8,8 +8,7 @@ import { AppText, Banner, Card, OptionRow, ResourceView } from '../../components
 import { SwitchSummary } from '../../components/SwitchSummary/SwitchSummary';
 import { useResource } from '../../hooks/useResource';
 import { previewSwitch } from '../../services/switchService';
-import { getSeriesColor } from '../../theme';
-import { listFundIds } from '../Account/accountView';
+import { addFundColors } from '../../utils/allocations';
 
 const DISCLOSURE_NAMES = ['risk', 'prices', 'conservativeFund'];
 
@@ -30,8 +29,7 @@ export function ReviewStep({ account, instruction, funds, isAcknowledged, onAckn
   const { t } = useTranslation();
   const preview = useResource(previewSwitch, instruction);
   const { type, targets } = instruction;
-  const fundIds = listFundIds([...account.holdings, ...account.direction, ...targets]);
-  const coloredFunds = { ...funds, getFundColor: (fundId) => getSeriesColor(fundIds.indexOf(fundId)) };
+  const coloredFunds = addFundColors(funds, [account.holdings, account.direction, targets]);
   const acknowledgementReason = isAcknowledged ? null : t('switches.review.acknowledgementRequired');
 
   return (

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from './styles';
+import { STEP_NAMES } from './switchForm';
 import { AllocationBar, AppText, Button, Screen } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { COLORS } from '../../theme';
-
-export const STEP_NAMES = ['type', 'targets', 'review', 'reauthentication'];
 
 /**
  * The frame of the step `stepName`. `button` holds the props of its Button, which `disabledReason` or being

@@ -10,6 +10,7 @@ import { useFunds } from '../../hooks/useFunds';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { combineResources } from '../../hooks/useResource';
 import { usePendingSwitches } from '../../hooks/useSwitches';
+import { listOpenAccounts } from '../../utils/accounts';
 
 // `percentTexts` maps a fund ID to the text of its field.
 const INITIAL_VALUES = { percentTexts: {} };
@@ -21,7 +22,7 @@ export function SwitchFundsScreen({ navigation, route }) {
   const pendingSwitches = usePendingSwitches();
   const resource = combineResources(useAccount(), funds, pendingSwitches);
   const [submittedSwitch, setSubmittedSwitch] = useState(null);
-  const openAccounts = resource.data?.accounts.filter(({ status }) => status !== 'closed') ?? [];
+  const openAccounts = listOpenAccounts(resource.data?.accounts ?? []);
 
   if (submittedSwitch) return <SwitchResult fundSwitch={submittedSwitch} />;
   if (openAccounts.length > 0) {

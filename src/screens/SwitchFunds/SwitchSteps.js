@@ -4,23 +4,26 @@ import { useState } from 'react';
 
 import { ReauthenticationStep } from './ReauthenticationStep';
 import { ReviewStep } from './ReviewStep';
-import { STEP_NAMES } from './StepScreen';
-import { buildTargets } from './switchForm';
+import { buildTargets, resolveStepName, STEP_NAMES } from './switchForm';
 import { TargetsStep } from './TargetsStep';
 import { TypeStep } from './TypeStep';
+import { findAccount } from '../../utils/accounts';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Returns `[stepName, goToNextStep]`, never past `lastStepName`. Any Back action goes to the previous step. */
-function useSteps(lastStepName) {
+/** Returns `[stepName, goToNextStep]` under the `conditions` of `resolveStepName`. Back goes to the previous step. */
+function useSteps(conditions) {
   const navigation = useNavigation();
-  const [requestedIndex, setRequestedIndex] = useState(0);
-  const stepIndex = Math.min(requestedIndex, STEP_NAMES.indexOf(lastStepName));
+  const [requestedStepName, setRequestedStepName] = useState(STEP_NAMES[0]);
+  const stepName = resolveStepName(requestedStepName, conditions);
+  // A condition that clears later must not move the member forward again.
+  if (stepName !== requestedStepName) setRequestedStepName(stepName);
+  const stepIndex = STEP_NAMES.indexOf(stepName);
   usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setRequestedIndex(stepIndex - 1);
+    if (BACK_ACTION_TYPES.includes(action.type)) setRequestedStepName(STEP_NAMES[stepIndex - 1]);
     else navigation.dispatch(action);
   });
-  return [STEP_NAMES[stepIndex], () => setRequestedIndex(stepIndex + 1)];
+  return [stepName, () => setRequestedStepName(STEP_NAMES[stepIndex + 1])];
 }
 
 /** Holds the member's choices across the four steps. `accounts` is not empty. */
@@ -30,7 +33,7 @@ export function SwitchSteps({ accounts, initialAccountNo, funds, pendingSwitches
   const [acknowledgedJson, setAcknowledgedJson] = useState(null);
   const { percentTexts } = useFormikContext().values;
 
-  const account = accounts.find((candidate) => candidate.accountNo === accountNo) ?? accounts[0];
+  const account = findAccount(accounts, accountNo) ?? accounts[0];
   const schemeFundIds = funds.data.items
     .filter(({ schemeId }) => schemeId === account.schemeId)
     .map(({ id }) => id);
@@ -42,7 +45,8 @@ export function SwitchSteps({ accounts, initialAccountNo, funds, pendingSwitches
   // The tick box applies to one exact instruction, so an edit, or a refresh that removes its account, clears it.
   const instructionJson = JSON.stringify(instruction);
   const isAcknowledged = acknowledgedJson === instructionJson;
-  const [stepName, onNext] = useSteps(isAcknowledged ? 'reauthentication' : 'review');
+  const pendingSwitch = pendingSwitches.find((fundSwitch) => fundSwitch.accountNo === account.accountNo);
+  const [stepName, onNext] = useSteps({ isAcknowledged, hasPendingSwitch: Boolean(pendingSwitch) });
   const stepProps = { account, instruction, funds, onNext };
 
   switch (stepName) {
@@ -51,7 +55,7 @@ export function SwitchSteps({ accounts, initialAccountNo, funds, pendingSwitches
         <TypeStep
           {...stepProps}
           accounts={accounts}
-          pendingSwitches={pendingSwitches}
+          pendingSwitch={pendingSwitch}
           onAccountChange={setAccountNo}
           onTypeChange={setType}
         />

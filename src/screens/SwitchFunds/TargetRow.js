@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { styles } from './styles';
 import { parsePercent } from './switchForm';
 import { AppText, Input, useFormField } from '../../components';
+import { describeRiskClass } from '../../utils/fundLabels';
 
 const INPUT_WIDTH = 84;
 const MAX_TEXT_LENGTH = 8;
@@ -17,11 +18,10 @@ export function TargetRow({ fundId, currentShares, funds }) {
   const { value: percentTexts, setValue } = useFormField('percentTexts');
   const isInvalid = !isTargetPercent(parsePercent(percentTexts[fundId]));
   const fundName = funds.getFundName(fundId);
-  const { riskClass } = funds.findFund(fundId);
   const detailLines = [
-    riskClass ? t('common.riskClass', { riskClass }) : t('common.notRated'),
+    describeRiskClass(funds.findFund(fundId), t),
     ...currentShares.map(({ allocationName, percent }) =>
-      t(`switches.targets.current.${allocationName}`, { percent }),
+      t(`account.currentShare.${allocationName}`, { percent }),
     ),
   ];
 

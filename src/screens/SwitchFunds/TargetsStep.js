@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { StepScreen } from './StepScreen';
 import { styles } from './styles';
-import { findPercent, listAllocationNames } from './switchForm';
+import { listAllocationNames } from './switchForm';
 import { TargetRow } from './TargetRow';
 import { AppText, Card, DividedList, Icon } from '../../components';
+import { findPercent } from '../../utils/allocations';
 
 function SumIndicator({ total }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export function TargetsStep({ account, instruction, funds, schemeFundIds, onNext
       {Object.entries(rowsByGroup).map(
         ([groupName, groupRows]) =>
           groupRows.length > 0 && (
-            <Card key={groupName} title={t(`switches.targets.${groupName}`)} style={styles.rowsCard}>
+            <Card key={groupName} title={t(`switches.targets.${groupName}`)} isList>
               <DividedList>
                 {groupRows.map((row) => (
                   <TargetRow key={row.fundId} {...row} funds={funds} />

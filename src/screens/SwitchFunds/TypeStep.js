@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountCard } from './AccountCard';
 import { StepScreen } from './StepScreen';
-import { styles } from './styles';
 import { Card, DiscardGuard, DividedList, EmptyState, OptionRow } from '../../components';
 import { useLocale } from '../../hooks/useLocale';
 
@@ -32,7 +31,7 @@ function TypeOptions({ availableTypes, selectedType, onChange }) {
   const { t } = useTranslation();
   const title = t('switches.type.question');
   return (
-    <Card title={title} role="radiogroup" aria-label={title} style={styles.rowsCard}>
+    <Card title={title} role="radiogroup" aria-label={title} isList>
       <DividedList>
         {SWITCH_TYPES.map((type) => {
           const isAvailable = availableTypes.includes(type);
@@ -59,13 +58,12 @@ export function TypeStep({
   account,
   instruction,
   funds,
-  pendingSwitches,
+  pendingSwitch,
   onAccountChange,
   onTypeChange,
   onNext,
 }) {
   const { t } = useTranslation();
-  const pendingSwitch = pendingSwitches.find(({ accountNo }) => accountNo === account.accountNo);
   const availableTypes = SWITCH_TYPES.filter((type) => !findTypeError(type, account));
   const typeReason = availableTypes.includes(instruction.type) ? null : t('switches.type.required');
 
@@ -85,7 +83,7 @@ export function TypeStep({
           onChange={onTypeChange}
         />
       )}
-      <DiscardGuard />
+      {!pendingSwitch && <DiscardGuard />}
     </StepScreen>
   );
 }

@@ -1,6 +1,15 @@
 import { parseDecimal } from '@banyan/domain/decimals';
 import { changesDirection, changesHoldings, omitZeroPercents } from '@banyan/domain/switchRules';
 
+export const STEP_NAMES = ['type', 'targets', 'review', 'reauthentication'];
+
+/** Returns `requestedStepName`, or the earlier step that shows why the member cannot be there. */
+export function resolveStepName(requestedStepName, { isAcknowledged, hasPendingSwitch }) {
+  // On the last step, the pending switch can be this submission, whose retry returns its reference.
+  if (requestedStepName === 'reauthentication') return isAcknowledged ? requestedStepName : 'review';
+  return hasPendingSwitch ? 'type' : requestedStepName;
+}
+
 /** Parses a percentage as typed, such as `５０％`. An empty field is 0, and text that is not a number is NaN. */
 export function parsePercent(text = '') {
   const numberText = text.replace(/[%％]\s*$/, '').trim();
@@ -16,9 +25,4 @@ export function buildTargets(fundIds, percentTexts) {
 /** Returns the names of the account's allocations, `holdings` and `direction`, that a switch of `type` replaces. */
 export function listAllocationNames(type) {
   return [changesHoldings(type) && 'holdings', changesDirection(type) && 'direction'].filter(Boolean);
-}
-
-/** Returns the percentage of `fundId` in `allocation`, or undefined. */
-export function findPercent(allocation, fundId) {
-  return allocation.find((item) => item.fundId === fundId)?.percent;
 }

@@ -1,4 +1,4 @@
-import { buildTargets, parsePercent } from './switchForm';
+import { buildTargets, parsePercent, resolveStepName } from './switchForm';
 
 test.each([
   ['50', 50],
@@ -21,4 +21,13 @@ test("targets omit zeros and another scheme's funds, and keep invalid text for v
     { fundId: 'A', percent: 40 },
   ]);
   expect(buildTargets(['A'], { A: 'ten' })).toEqual([{ fundId: 'A', percent: NaN }]);
+});
+
+test.each([
+  ['targets', {}, 'targets'],
+  ['reauthentication', {}, 'review'],
+  ['review', { hasPendingSwitch: true }, 'type'],
+  ['reauthentication', { isAcknowledged: true, hasPendingSwitch: true }, 'reauthentication'],
+])('the step %s with %j resolves to %s', (requestedStepName, conditions, expectedStepName) => {
+  expect(resolveStepName(requestedStepName, conditions)).toBe(expectedStepName);
 });

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { getOtpFieldError } from '../../components/OtpField/otpForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBiometricCredential } from '../../hooks/useBiometricCredential';
 import { useLocale } from '../../hooks/useLocale';
 import { usePlatform } from '../../hooks/usePlatform';
 import { submitSwitch } from '../../services/switchService';
+import { delayPastDoubleTap } from '../../utils/doubleTap';
 
 /**
  * Returns `{ run, isPending, error, isBiometricEnabled }`. `run` submits `instruction`: with a code as the
@@ -13,7 +15,7 @@ import { submitSwitch } from '../../services/switchService';
  * key, so a retry after a lost response receives the first attempt's reference.
  */
 export function useSwitchSubmission(instruction, onSubmitted) {
-  const { t, describeError } = useLocale();
+  const { t } = useLocale();
   const dispatch = useDispatch();
   const { crypto, haptics } = usePlatform();
   const biometrics = useBiometricCredential();
@@ -21,7 +23,9 @@ export function useSwitchSubmission(instruction, onSubmitted) {
 
   async function sendInstruction(reauthentication) {
     const submission = { instruction, idempotencyKey, getReauthentication: () => reauthentication };
-    const { data, error } = await dispatch(submitSwitch.initiate(submission, { track: false }));
+    const { data, error } = await delayPastDoubleTap(
+      dispatch(submitSwitch.initiate(submission, { track: false })),
+    );
     if (error?.code === 'biometricRejected') await biometrics.disable();
     if (error) return { error };
     haptics.signalSuccess();
@@ -31,11 +35,9 @@ export function useSwitchSubmission(instruction, onSubmitted) {
 
   async function submitWithCode({ otpCode }, { setFieldError }) {
     const { error } = await sendInstruction({ method: 'otp', otpCode });
-    if (error?.status !== 403) return { error };
-    setFieldError('otpCode', {
-      key: 'biometrics.otp.refusal',
-      values: { reason: describeError(error) },
-    });
+    const otpFieldError = getOtpFieldError(error);
+    if (!otpFieldError) return { error };
+    setFieldError('otpCode', otpFieldError);
     return {};
   }
 

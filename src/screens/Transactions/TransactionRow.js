@@ -7,6 +7,8 @@ import { AppText, Icon, Row, Touchable } from '../../components';
 import { useAccountLabels } from '../../hooks/useAccountLabels';
 import { useLocale } from '../../hooks/useLocale';
 import { useMemberAmounts } from '../../hooks/useMemberAmounts';
+import { findAccount } from '../../utils/accounts';
+import { joinCaption } from '../../utils/fundLabels';
 import { applyKindSign } from '../../utils/transactions';
 
 export function TransactionRow({ transaction, accounts, funds }) {
@@ -15,15 +17,13 @@ export function TransactionRow({ transaction, accounts, funds }) {
   const { getShortAccountName } = useAccountLabels();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [transaction.id]);
   const { accountNo, date, kind, contributionPeriod, amount } = transaction;
-  const account = accounts.length > 1 && accounts.find((candidate) => candidate.accountNo === accountNo);
-  const details = [
-    [
+  const account = accounts.length > 1 && findAccount(accounts, accountNo);
+  const detailLines = [
+    joinCaption([
       formatDate(date, 'dayMonth'),
       contributionPeriod &&
         t('transactions.payrollMonth', { month: formatDate(contributionPeriod, 'shortMonth') }),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     account && t('transactions.accountName', { name: getShortAccountName(account, accounts) }),
   ];
 
@@ -38,7 +38,7 @@ export function TransactionRow({ transaction, accounts, funds }) {
             </AppText>
           </Row>
           <AppText variant="caption" color="secondary">
-            {details.filter(Boolean).join('\n')}
+            {detailLines.filter(Boolean).join('\n')}
           </AppText>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />

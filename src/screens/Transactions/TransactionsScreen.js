@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 import { useMemo, useState } from 'react';
 
 import { TransactionRow } from './TransactionRow';
-import { ChipGroup, EmptyState, SectionListScreen } from '../../components';
+import { ChipGroup, EmptyState, SectionListScreen, useScrollReset } from '../../components';
 import { AccountSelector } from '../../components/AccountSelector/AccountSelector';
 import { AmountVisibilityButton } from '../../components/AmountVisibilityButton/AmountVisibilityButton';
 import { useAccount } from '../../hooks/useAccount';
@@ -10,6 +10,7 @@ import { useFunds } from '../../hooks/useFunds';
 import { useLocale } from '../../hooks/useLocale';
 import { combineResources, usePagedResource } from '../../hooks/useResource';
 import { getTransactions } from '../../services/accountService';
+import { findAccount } from '../../utils/accounts';
 
 const KINDS_BY_FILTER = {
   all: undefined,
@@ -22,13 +23,17 @@ const KINDS_BY_FILTER = {
 
 export function TransactionsScreen({ route }) {
   const { t, formatDate } = useLocale();
-  const [accountNo, setAccountNo] = useState(route.params?.accountNo);
+  const [requestedAccountNo, setRequestedAccountNo] = useState(route.params?.accountNo);
   const [kindFilter, setKindFilter] = useState('all');
   const funds = useFunds();
   const overview = useAccount();
+  const accounts = overview.data?.accounts ?? [];
+  // The route can name another member's account: it outlives a session, and it is a deep link.
+  const isUnknownAccount = overview.data && !findAccount(accounts, requestedAccountNo);
+  const accountNo = isUnknownAccount ? undefined : requestedAccountNo;
   const transactions = usePagedResource(getTransactions, { accountNo, kinds: KINDS_BY_FILTER[kindFilter] });
   const resource = combineResources(transactions, overview, funds);
-  const accounts = overview.data?.accounts ?? [];
+  const listRef = useScrollReset(accountNo, kindFilter);
   const isFiltered = kindFilter !== 'all' || (accountNo !== undefined && accounts.length > 1);
 
   const sections = useMemo(
@@ -41,7 +46,7 @@ export function TransactionsScreen({ route }) {
   );
 
   function clearFilters() {
-    setAccountNo(undefined);
+    setRequestedAccountNo(undefined);
     setKindFilter('all');
   }
 
@@ -49,7 +54,9 @@ export function TransactionsScreen({ route }) {
     <SectionListScreen
       title={t('transactions.title')}
       actions={<AmountVisibilityButton />}
-      headerContent={<AccountSelector accounts={accounts} accountNo={accountNo} onChange={setAccountNo} />}
+      headerContent={
+        <AccountSelector accounts={accounts} accountNo={accountNo} onChange={setRequestedAccountNo} />
+      }
       resource={resource}
       listHeader={
         <ChipGroup
@@ -63,6 +70,7 @@ export function TransactionsScreen({ route }) {
         />
       }
       sections={sections}
+      listProps={{ ref: listRef }}
       renderItem={(transaction) => (
         <TransactionRow transaction={transaction} accounts={accounts} funds={funds} />
       )}

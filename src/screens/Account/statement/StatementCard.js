@@ -6,8 +6,8 @@ import { PeriodSelector } from '../PeriodSelector';
 import { useStatementExport } from './useStatementExport';
 
 export function StatementCard({ onPeriodChange, ...statement }) {
-  const { t, describeError } = useLocale();
-  const { formatDateRange, getAccountName } = useAccountLabels();
+  const { t, describeError, formatDateRange } = useLocale();
+  const { getAccountName } = useAccountLabels();
   const isOnline = useIsOnline();
   const { pdfExport, csvExport } = useStatementExport(statement);
   const { view, periodReturn } = statement;

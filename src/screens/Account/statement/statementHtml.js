@@ -4,18 +4,21 @@ import { html, markAsSafe } from '../../../utils/html';
 
 const STYLE_SHEET = markAsSafe(`
   @page { size: A4; margin: 40pt; }
-  body { margin: 0; color: ${COLORS.text}; font: 9pt/1.5 -apple-system, Roboto, 'PingFang HK', sans-serif; }
-  header { padding-bottom: 8pt; border-bottom: 3pt solid ${COLORS.goldFill}; }
+  body {
+    margin: 0; color: ${COLORS.text}; font: 9pt/1.5 -apple-system, Roboto, 'PingFang HK', sans-serif;
+    font-variant-numeric: tabular-nums; -webkit-print-color-adjust: exact;
+  }
+  header { padding-bottom: 10pt; border-bottom: 3pt solid ${COLORS.goldFill}; }
   h1, h2 { color: ${COLORS.navy}; break-after: avoid; }
   h1 { margin: 0 0 4pt; font-size: 18pt; }
-  h2 { margin: 16pt 0 4pt; font-size: 11pt; }
+  h2 { margin: 18pt 0 4pt; font-size: 11pt; }
   p { margin: 0; }
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${COLORS.divider}; text-align: left; }
-  th, footer { color: ${COLORS.secondary}; }
+  th { color: ${COLORS.navy}; background: ${COLORS.navyTint}; }
   .figure { text-align: right; white-space: nowrap; }
-  footer { margin-top: 16pt; font-size: 8pt; }
+  footer { margin-top: 16pt; color: ${COLORS.secondary}; font-size: 8pt; }
 `);
 
 function renderTable({ title, columns = [], textColumnCount, rows }, t) {
@@ -41,12 +44,8 @@ function renderTable({ title, columns = [], textColumnCount, rows }, t) {
 
 /** Returns the printable document of `{ member, view, periodReturn, funds, transactions }`. */
 export function renderStatementHtml(statement, locale) {
-  const { t, language, formatDate, localiseField } = locale;
+  const { t, language, formatDateRange, localiseField } = locale;
   const { member, periodReturn } = statement;
-  const dateRange = t('common.dateRange', {
-    startDate: formatDate(periodReturn.startDate),
-    endDate: formatDate(periodReturn.endDate),
-  });
   return html`<!doctype html>
     <html lang="${language}">
       <meta charset="utf-8" />
@@ -56,8 +55,8 @@ export function renderStatementHtml(statement, locale) {
       </style>
       <header>
         <h1>${t('statement.documentTitle')}</h1>
-        <p>${localiseField(member, 'name')} · ${t('me.memberNumber', { memberId: member.id })}</p>
-        <p>${dateRange}</p>
+        <p>${localiseField(member, 'name')} · ${t('me.memberId', { memberId: member.id })}</p>
+        <p>${formatDateRange(periodReturn.startDate, periodReturn.endDate)}</p>
       </header>
       ${createStatementTables(statement, locale).map((table) => renderTable(table, t))}
       <footer>${t('statement.notice')}</footer>

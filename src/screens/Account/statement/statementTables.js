@@ -1,4 +1,6 @@
+import { listOpenAccounts } from '../../../utils/accounts';
 import { formatAmount, formatPercent, formatPrice, formatUnits } from '../../../utils/formatNumbers';
+import { html } from '../../../utils/html';
 import { applyKindSign } from '../../../utils/transactions';
 
 const SIGNED = { isSigned: true };
@@ -18,7 +20,9 @@ function createSummaryTable({ view, periodReturn }, { t }) {
       [t('account.return.inflows'), formatAmount(inflows, SIGNED)],
       [t('account.return.outflows'), formatAmount(`-${outflows}`)],
       [t(Number(gain) < 0 ? 'account.return.loss' : 'account.return.gain'), formatAmount(gain, SIGNED)],
-      [t('account.return.closingValue'), formatAmount(closingValue)],
+      [t('account.return.closingValue'), formatAmount(closingValue)].map(
+        (cell) => html`<strong>${cell}</strong>`,
+      ),
       [t('account.vested.title'), formatAmount(view.vestedBalance)],
       [t('account.return.title'), describeRate(periodReturn, t)],
     ],
@@ -56,6 +60,17 @@ function createHoldingTable({ view, funds }, { t, formatDate }) {
   };
 }
 
+function createDirectionTable({ view, funds }, { t }) {
+  return {
+    title: t('account.direction.title'),
+    columns: ['account', 'fund', 'percent'],
+    textColumnCount: 2,
+    rows: listOpenAccounts(view.accounts).flatMap(({ accountNo, direction }) =>
+      direction.map(({ fundId, percent }) => [accountNo, funds.getFundName(fundId), `${percent}%`]),
+    ),
+  };
+}
+
 function createSourceTable({ view }, { t }) {
   return {
     title: t('account.sources.title'),
@@ -87,6 +102,7 @@ const TABLE_FACTORIES = [
   createAccountTable,
   createHoldingTable,
   createSourceTable,
+  createDirectionTable,
   createTransactionTable,
 ];
 
