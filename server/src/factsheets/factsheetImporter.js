@@ -70,7 +70,7 @@ export const factsheetImporter = defineImporter({
     language: defineLanguage(),
     file_path: { ...defineText({ maxLength: 1000 }), isInputOnly: true },
     page_number: makeOptional(defineInteger({ min: 1, max: 100_000 })),
-    expense_ratio: makeOptional(definePercent({ scale: 5, max: 10, maxAmbiguousValue: 0.05 })),
+    expense_ratio: makeOptional(definePercent({ scale: 5, max: 10 })),
     fund_size: makeOptional(defineDecimal({ scale: 2, min: 0, max: 1e12 })),
   },
   derivedColumns: ['document_name', 'source_file_name', 'byte_count', 'page_count'],

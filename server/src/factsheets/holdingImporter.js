@@ -50,9 +50,8 @@ export const holdingImporter = defineImporter({
     }),
     name_en: defineText(),
     name_zh: makeOptional(defineText()),
-    // Negative cash takes another share past 100. The smallest of ten holdings is at most 10%, so
-    // `maxAmbiguousValue` detects a column of Percentage cells.
-    percent: definePercent({ scale: 2, min: -10, max: 110, maxAmbiguousValue: 0.099 }),
+    // Negative cash takes another share past 100.
+    percent: definePercent({ scale: 2, min: -10, max: 110 }),
   },
   checks: [EDITION_CHECK, PERCENT_TOTAL_CHECK, TOP_HOLDING_COUNT_CHECK],
 });

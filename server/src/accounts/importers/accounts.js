@@ -32,7 +32,7 @@ export const accountImporter = defineImporter({
     scheme_id: defineIdentifier(),
     type: defineEnum(['contribution', 'personal', 'tvc']),
     employer_name: makeOptional(defineText()),
-    vesting_percent: makeOptional(definePercent({ scale: 2, maxAmbiguousValue: 1 }), '100'),
+    vesting_percent: makeOptional(definePercent({ scale: 2 }), '100'),
   },
   checks: [SCHEME_CHANGE_CHECK],
 });

@@ -63,7 +63,7 @@ export const directionImporter = defineImporter({
     account_no: defineIdentifier(),
     effective_date: defineDate(),
     fund_id: defineIdentifier(),
-    percent: definePercent({ scale: 1, maxAmbiguousValue: 0.999 }),
+    percent: definePercent({ scale: 1 }),
     strategy: makeOptional(defineEnum(['custom', 'dis']), 'custom'),
   },
   prepareRows,

@@ -111,6 +111,7 @@ describeColumn('decimal', amountType, [
   ],
   ['288.06', '288.05999999999995', '288.06000000000006'],
   ['0.05', '5E-02'],
+  [/greater than 0/, '-7.5E-01'],
   [/more than 2 decimal places/, '288.061'],
   [/scientific notation/, '1.23E+06'],
   [/greater than 0/, '0', '-5', '(5.00)'],
@@ -134,7 +135,6 @@ describeColumn('identifier', defineIdentifier(), [
   ['007', '007', '="007"', "'007"],
   ['1E5', '1E5'],
   [/scientific notation/, '1.23457E+11', '1,23457E+11'],
-  [/spreadsheet error/, '#N/A', '#REF!'],
   [/invisible character/, 'A\u200b1'],
   [/longer than 64/, 'A'.repeat(65)],
 ]);
@@ -168,4 +168,7 @@ describeColumn('boolean', defineBoolean(), [
 
 describeColumn('language', defineLanguage(), [['zh-Hant', 'ZH_HANT', 'zh-HK', '中文']]);
 
-describeColumn('text', defineText(), [['a\nb', 'a\r\nb']]);
+describeColumn('text', defineText(), [
+  ['a\nb', 'a\r\nb'],
+  ['a b', 'a\u00a0b'],
+]);

@@ -5,7 +5,7 @@ import { CellError } from '../importErrors.js';
 
 const PLAIN_DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 const AMBIGUOUS_MARK_PATTERN = /^[^\d.,]*[1-9]\d{0,2}[.,]\d{3}\D*$/;
-const SCIENTIFIC_PATTERN = /^\d(?:\.(?<fraction>\d+))?e(?<exponent>[+-]?\d\d?)$/i;
+const SCIENTIFIC_PATTERN = /^-?\d(?:\.(?<fraction>\d+))?e(?<exponent>[+-]?\d\d?)$/i;
 const PERCENT_SIGN_PATTERN = /[%％]$/;
 const MAX_NUMBER_LENGTH = 60;
 // Digits beyond these are binary floating-point error, as in 288.05999999999995.
@@ -77,21 +77,11 @@ export function defineInteger({ min, max }) {
   return { ...columnType, parse: (text, format) => Number(columnType.parse(text, format)) };
 }
 
-/**
- * A decimal string in percent, with or without `%`. A workbook stores a cell that shows 50% as 0.5, so a
- * non-zero workbook number up to `maxAmbiguousValue` is refused.
- */
-export function definePercent({ scale, min = 0, max = 100, maxAmbiguousValue = 0 }) {
+/** A decimal string in percent, with or without `%`. */
+export function definePercent({ scale, min = 0, max = 100 }) {
   const columnType = defineDecimal({ scale, min, max });
   return {
     ...columnType,
-    parse(text, format) {
-      if (format.isWorkbook && Number(text) > 0 && Number(text) <= maxAmbiguousValue) {
-        throw new CellError(
-          `may be ${text}% or a Percentage cell that shows ${Big(text).times(100)}%; save the sheet as CSV`,
-        );
-      }
-      return columnType.parse(text.replace(PERCENT_SIGN_PATTERN, ''), format);
-    },
+    parse: (text, format) => columnType.parse(text.replace(PERCENT_SIGN_PATTERN, ''), format),
   };
 }

@@ -20,13 +20,13 @@ function unwrapDigits(text) {
   return text.replace(/^="(.+)"$|^'(.+)$/, '$1$2');
 }
 
-/** Free text, which may have several lines. */
+/** Free text, which may have several lines. No-break spaces, which pasted text brings, would prevent wrapping. */
 export function defineText({ maxLength = 200 } = {}) {
   return {
     isFreeText: true,
     parse(text) {
       checkLength(text, maxLength);
-      return text.replace(/\r\n?/g, '\n');
+      return text.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
     },
   };
 }
@@ -39,7 +39,6 @@ export function defineIdentifier() {
       checkLength(identifier, MAX_IDENTIFIER_LENGTH);
       if (/[\p{Cc}\p{Cf}]/u.test(identifier))
         throw new CellError('contains a line break or an invisible character');
-      if (/^#(N\/A|[A-Z/0]+[!?]|#+)$/.test(identifier)) throw new CellError('is a spreadsheet error value');
       return identifier;
     },
   };

@@ -27,7 +27,6 @@ export async function detectFileFormat(table, fields, { dateOrder, today }) {
   return {
     dateOrder,
     today,
-    isWorkbook: !table.delimiter,
     decimalMark: await detectDecimalMark(table, fields),
   };
 }

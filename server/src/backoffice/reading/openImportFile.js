@@ -4,6 +4,7 @@ import { getBusinessDate } from '@banyan/domain/dates';
 
 import { detectDateOrder, detectFileFormat, findOrderDependentField } from './fileFormat.js';
 import { openTable } from './openTable.js';
+import { assertNoSpreadsheetError } from './spreadsheetErrors.js';
 import { CellError } from '../importErrors.js';
 
 const NO_VALUE_PATTERN = /^(-+|[–—]|n\/a|null)$/i;
@@ -50,6 +51,7 @@ function parseCell(columnType, text, format) {
     return columnType.defaultValue;
   }
   if (text === '') throw new CellError('is empty, but the column is required');
+  assertNoSpreadsheetError(text);
   return columnType.parse(text, format);
 }
 

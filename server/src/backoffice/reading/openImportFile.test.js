@@ -142,18 +142,63 @@ test('asks for --sheet where several sheets have the columns', async () => {
   await assertImportedPrices(EXPECTED_PRICES.slice(1));
 });
 
-test('refuses workbook numbers that lost digits, leading zeros or their percent sign', async () => {
+const ACCOUNT_OPTIONS = {
+  type: 'accounts',
+  constants: { member_id: 'M1', scheme_id: 'S1', type: 'personal' },
+};
+
+test('reads the leading zeros, prefix and percent sign of a number format, but not its rounding', async () => {
+  const data = [
+    ['account_no', 'vesting_percent'],
+    [
+      { value: 123, format: '000000' },
+      { value: 0.5, format: '0%' },
+    ],
+    [
+      { value: 7, format: '"A-"000' },
+      { value: 0.5725, format: '0%' },
+    ],
+    [
+      { value: 9000, format: '#,##0' },
+      { value: 0.5, format: '0' },
+    ],
+    ['B', { value: 0, format: '0;-0;"-"' }],
+  ];
+  await importWorkbook(data, ACCOUNT_OPTIONS);
+  assert.deepEqual(
+    await queryArrays(
+      pool,
+      'SELECT account_no, vesting_percent FROM accounts WHERE vesting_percent < 100 ORDER BY 2',
+    ),
+    [
+      ['B', '0.00'],
+      ['9000', '0.50'],
+      ['000123', '50.00'],
+      ['A-007', '57.25'],
+    ],
+  );
+});
+
+test('refuses workbook numbers that lost digits or leading zeros, and formulas without a result', async () => {
   const data = [
     ['account_no', 'vesting_percent'],
     [1, 100],
     [1234567890123450000, 100],
-    ['003', { value: 0.5, format: '0%' }],
+    ['003', { type: 'Formula', value: '25*2' }],
   ];
-  const constants = { member_id: 'M1', scheme_id: 'S1', type: 'personal' };
-  await assertProblems(importWorkbook(data, { type: 'accounts', constants }), [
+  await assertProblems(importWorkbook(data, ACCOUNT_OPTIONS), [
     [2, 'account_no', /"001" without its leading zeros/],
     [3, 'account_no', /drops digits/],
-    [4, 'vesting_percent', /shows 50%/],
+    [4, 'vesting_percent', /without a saved result/],
+  ]);
+});
+
+test('refuses a spreadsheet error value in an optional column, but not in an ignored one', async () => {
+  const content =
+    'account_no,employer_name,vesting_percent,note\n001,#N/A,,\n002,,#DIV/0!,\n003,#1 Tailor,,#REF!';
+  await assertProblems(importContent(content, ACCOUNT_OPTIONS), [
+    [2, 'employer_name', /spreadsheet error/],
+    [3, 'vesting_percent', /spreadsheet error/],
   ]);
 });
 

@@ -4,14 +4,13 @@ import path from 'node:path';
 import { pipeline } from 'node:stream';
 
 import { parse } from 'csv-parse';
-import readWorkbook from 'read-excel-file/node';
 
+import { readWorkbook } from './readWorkbook.js';
 import { IMPORT_LIMITS, MEGABYTE } from '../limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const WORKBOOK_EXTENSIONS = ['.xlsx', '.xlsm'];
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf', '.zip', '.gz'];
-const EXCEL_SIGNIFICANT_DIGITS = 15;
 
 async function* readText({ filePath, byteCount, encoding }, onProgress) {
   const decoder = new TextDecoder(encoding, { fatal: true });
@@ -57,35 +56,18 @@ function createCsvSource(file, delimiter) {
   };
 }
 
-function formatWorkbookCell(value) {
-  if (value instanceof Date) {
-    // A date cell has no time zone and is a fraction of days, which can fall just short of a second.
-    return new Date(Math.round(value / 1000) * 1000).toISOString().slice(0, -'.000Z'.length);
-  }
-  if (typeof value !== 'number') return String(value ?? '');
-  const hasLostDigits = Math.abs(value) >= 10 ** EXCEL_SIGNIFICANT_DIGITS;
-  return hasLostDigits ? value.toExponential() : String(Number(value.toPrecision(EXCEL_SIGNIFICANT_DIGITS)));
-}
-
-async function readWorkbookSources(filePath) {
-  const sheets = await readWorkbook(filePath).catch((error) => {
-    throw new Error(`${filePath} is damaged, password-protected or not an XLSX workbook (${error.message})`);
-  });
-  return sheets.map(({ sheet, data }) => {
-    function* readRecords(startIndex) {
-      for (const values of data.slice(startIndex)) yield values.map(formatWorkbookCell);
-    }
-    const readLeadingRecords = (recordCount) =>
-      data.slice(0, recordCount).map((values, index) => ({
-        cells: values.map(formatWorkbookCell),
-        readFollowingRecords: () => readRecords(index + 1),
-      }));
-    return { sheetName: sheet, readLeadingRecords };
-  });
+function createSheetSource({ sheetName, records }) {
+  const readLeadingRecords = (recordCount) =>
+    records
+      .slice(0, recordCount)
+      .map((cells, index) => ({ cells, readFollowingRecords: () => records.slice(index + 1) }));
+  return { sheetName, readLeadingRecords };
 }
 
 async function checkFileSize(filePath, maxBytes, advice) {
-  const fileStats = await stat(filePath);
+  const fileStats = await stat(filePath).catch((error) => {
+    throw error.code === 'ENOENT' ? new Error(`${filePath} does not exist`) : error;
+  });
   if (!fileStats.isFile()) throw new Error(`${filePath} is not a regular file`);
   if (fileStats.size === 0) throw new Error(`${filePath} is empty`);
   if (fileStats.size > maxBytes) {
@@ -109,7 +91,7 @@ export async function listRecordSources({ filePath, encoding = 'utf-8', sheetNam
     return DELIMITERS.map((delimiter) => createCsvSource({ filePath, byteCount, encoding }, delimiter));
   }
   await checkFileSize(filePath, IMPORT_LIMITS.workbookBytes, 'save it as CSV');
-  const sources = await readWorkbookSources(filePath);
+  const sources = (await readWorkbook(filePath)).map(createSheetSource);
   if (sheetName === undefined) return sources;
   const namedSource = sources.find((source) => source.sheetName === sheetName);
   if (namedSource) return [namedSource];
