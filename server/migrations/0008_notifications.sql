@@ -19,7 +19,6 @@ CREATE TABLE outbox_messages (
   member_id text REFERENCES members ON DELETE CASCADE,
   device_id bigint REFERENCES devices ON DELETE CASCADE,
   payload jsonb NOT NULL,
-  send_push boolean NOT NULL DEFAULT true,
   send_email boolean NOT NULL DEFAULT false,
   dispatched boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
@@ -46,7 +45,7 @@ FROM devices device
 JOIN outbox_messages message
   ON message.device_id = device.id
   OR (message.member_id = device.member_id AND message.id > device.linked_after_message_id)
-WHERE message.send_push AND NOT EXISTS (
+WHERE NOT EXISTS (
   SELECT FROM message_receipts receipt WHERE receipt.message_id = message.id AND receipt.device_id = device.id
 );
 

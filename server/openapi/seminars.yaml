@@ -104,7 +104,7 @@ paths:
       summary: Cancels the member's registration
       description: >-
         Idempotent. Until registration closes, the seat goes to the first waiting member. Refusals are 409
-        `seminarStarted` and `seminarEnded`.
+        `seminarStarted` and `seminarEnded`, and 429 after 50 requests by a member in an hour.
       security: [{ accessToken: [] }]
       responses: *SeminarResponses
 

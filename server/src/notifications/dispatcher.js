@@ -15,13 +15,13 @@ const DISPATCH_MESSAGES = `
     WHERE id = ANY(ARRAY(
       SELECT id FROM outbox_messages WHERE NOT dispatched ORDER BY id LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE
     ))
-    RETURNING id, member_id, device_id, send_push, send_email
+    RETURNING id, member_id, device_id, send_email
   ), emails AS (
     INSERT INTO pending_emails (message_id, member_id) SELECT id, member_id FROM messages WHERE send_email
   ), recipients AS (
-    SELECT device_id FROM messages WHERE send_push AND device_id IS NOT NULL
+    SELECT device_id FROM messages WHERE device_id IS NOT NULL
     UNION
-    SELECT devices.id FROM messages JOIN devices USING (member_id) WHERE send_push
+    SELECT devices.id FROM messages JOIN devices USING (member_id)
   )
   SELECT pg_notify('${SIGNAL_CHANNEL}', string_agg(device_id::text, ','))
   FROM (SELECT device_id, row_number() OVER () AS row_index FROM recipients) numbered_recipients

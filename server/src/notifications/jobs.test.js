@@ -36,7 +36,7 @@ describe('deleteExpiredNotificationData', () => {
     await enqueueStubMessage(server.pool, 'M1', 'delivered', { now });
     await device.acknowledgeMessages(await device.listMessages());
     await enqueueStubMessage(server.pool, 'M1', 'undelivered', { now });
-    await enqueueStubMessage(server.pool, 'M1', 'email', { now, sendPush: false, sendEmail: true });
+    await enqueueStubMessage(server.pool, 'M1', 'email', { now, sendEmail: true });
     await waitUntil(async () => (await listDispatchedTitles()).length === 3);
 
     await runCleanupAfter({ days: 2 });

@@ -1,15 +1,12 @@
 /**
  * Writes a message for `memberId` or `deviceId` to the outbox. `client` is the transaction that caused it.
  * Text is rendered on delivery, by the renderer of `kind`, from `payload`.
- * `sendEmail` requires `memberId`; with `sendPush: false` the message goes by email only.
+ * `sendEmail` requires `memberId`.
  */
-export async function enqueueMessage(
-  client,
-  { kind, memberId, deviceId, payload, sendPush = true, sendEmail = false, now },
-) {
+export async function enqueueMessage(client, { kind, memberId, deviceId, payload, sendEmail = false, now }) {
   await client.query(
-    `INSERT INTO outbox_messages (kind, member_id, device_id, payload, send_push, send_email, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [kind, memberId, deviceId, payload, sendPush, sendEmail, now],
+    `INSERT INTO outbox_messages (kind, member_id, device_id, payload, send_email, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [kind, memberId, deviceId, payload, sendEmail, now],
   );
 }

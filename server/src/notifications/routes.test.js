@@ -87,10 +87,9 @@ describe('devices and their messages', () => {
     assert.deepEqual(await listTitles(device), ['lower ID']);
   });
 
-  it('marks a disabled kind as silent and omits an email-only message', async () => {
+  it('marks a disabled kind as silent', async () => {
     const device = await registerDevice(server, { memberId: 'M1', enabledKinds: ['switch'] });
     await enqueueTitle('M1', 'push');
-    await enqueueTitle('M1', 'email only', { sendPush: false, sendEmail: true });
     const messages = await device.listMessages();
     assert.deepEqual(
       messages.map(({ title, silent }) => [title, silent]),

@@ -1,17 +1,17 @@
 import { formatCsv } from '@banyan/domain/csv';
-import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
 import { Command } from 'commander';
 
-import { findSeminar, lockSeminar } from './queries.js';
+import { findSeminar, lockSeminar, selectLocalTime } from './queries.js';
 import { changeRegistrations } from './registrations.js';
 import { getParticipation } from './responses.js';
+import { createOutputOption, writeOutput } from '../backoffice/commandFiles.js';
 import { createAction } from '../backoffice/createAction.js';
 import { runInTransaction } from '../database/pool.js';
 
 const LIST_ATTENDEES = `
   SELECT CASE WHEN waitlist_position IS NULL THEN 'registered' ELSE 'waiting' END AS status,
          waitlist_position, confirmation_code, member_id, name_en, name_zh, mobile, email, language,
-         to_char(created_at AT TIME ZONE '${BUSINESS_TIME_ZONE}', 'YYYY-MM-DD HH24:MI') AS created_at
+         ${selectLocalTime('created_at')} AS created_at
   FROM seminar_participants JOIN members ON members.id = member_id
   WHERE seminar_id = $1 ORDER BY waitlist_position NULLS FIRST, name_en, member_id`;
 
@@ -20,11 +20,11 @@ async function assertRowExists(database, tableName, id) {
   if (rowCount === 0) throw new Error(`"${id}" is not among the imported ${tableName}`);
 }
 
-async function listAttendees({ pool }, seminarId) {
+async function listAttendees({ pool }, seminarId, { output }) {
   await assertRowExists(pool, 'seminars', seminarId);
   const { fields, rows } = await pool.query({ text: LIST_ATTENDEES, values: [seminarId], rowMode: 'array' });
   const header = fields.map((field) => field.name);
-  process.stdout.write(formatCsv(header, rows));
+  await writeOutput(formatCsv(header, rows), output);
 }
 
 function describeParticipation({ confirmationCode, waitlistPosition }) {
@@ -72,7 +72,8 @@ export function createSeminarsCommand() {
   const command = new Command('seminars').description('export attendees and serve hotline requests');
   command
     .command('list-attendees <seminar-id>')
-    .description('print the registrations and the waiting list as CSV')
+    .description('export the registrations and the waiting list as CSV')
+    .addOption(createOutputOption())
     .action(createAction(listAttendees));
   command
     .command('register <seminar-id> <member-id>')

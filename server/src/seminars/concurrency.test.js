@@ -3,7 +3,7 @@ import { after, before, describe, it } from 'node:test';
 
 import fc from 'fast-check';
 
-import { insertSignedInMembers } from '../../../benchmarks/members.js';
+import { insertSignedInMembers } from '../../../benchmarks/fixtures/members.js';
 import { spawnServer } from '../../testing/childProcesses.js';
 import { DISTANT_TIMES, importSeminar } from '../../testing/seminarFixtures.js';
 import { startTestServer } from '../../testing/testServer.js';

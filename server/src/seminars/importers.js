@@ -1,8 +1,7 @@
-import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
 import { SPOKEN_LANGUAGES } from '@banyan/domain/seminars';
 
 import { notifyMembers } from './notifyMembers.js';
-import { listParticipants, lockSeminar } from './queries.js';
+import { listParticipants, lockSeminar, selectLocalTime } from './queries.js';
 import { promoteWaitingMembers } from './registrations.js';
 import {
   defineBoolean,
@@ -31,9 +30,6 @@ const SPOKEN_LANGUAGE_ALIASES = {
   Mandarin: 'putonghua',
   普通話: 'putonghua',
 };
-
-const selectLocalTime = (column) =>
-  `to_char(${column} AT TIME ZONE '${BUSINESS_TIME_ZONE}', 'YYYY-MM-DD HH24:MI')`;
 
 const END_TIME_CHECK = `
   SELECT row_number, 'ends_at', ${selectLocalTime('ends_at')},

@@ -1,3 +1,8 @@
+import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
+
+export const selectLocalTime = (column) =>
+  `to_char(${column} AT TIME ZONE '${BUSINESS_TIME_ZONE}', 'YYYY-MM-DD HH24:MI')`;
+
 const selectIsoTime = (expression) =>
   `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 

@@ -4,6 +4,7 @@ import { createBatchQueue } from './batchQueue.js';
 import { findSeminar, listMemberSeminars, listUpcomingSeminars } from './queries.js';
 import { changeRegistrations } from './registrations.js';
 import { createListSerialiser, formatSeminar } from './responses.js';
+import { getCounter, incrementCounters } from '../auth/rateLimits.js';
 import { requireMember } from '../auth/requireMember.js';
 import { runInTransaction } from '../database/pool.js';
 import { ApiError } from '../http/ApiError.js';
@@ -39,6 +40,15 @@ function createChangeHandler({ pool, clock }, action) {
   };
 }
 
+/** A member must cancel to register again, so this bounds the emails of both at no cost to registration. */
+function limitCancellations({ pool, clock }) {
+  return async ({ memberId }, _response, next) => {
+    const counter = getCounter('seminarCancellationsPerMember', memberId);
+    await runInTransaction(pool, (client) => incrementCounters(client, [counter], { now: clock.now() }));
+    next();
+  };
+}
+
 export function createSeminarRouter(context) {
   const { pool } = context;
   const router = express.Router();
@@ -55,7 +65,7 @@ export function createSeminarRouter(context) {
   router
     .route('/seminars/:id/registration')
     .put(authenticateMember, createChangeHandler(context, 'register'))
-    .delete(authenticateMember, createChangeHandler(context, 'unregister'));
+    .delete(authenticateMember, limitCancellations(context), createChangeHandler(context, 'unregister'));
 
   router
     .route('/seminars/:id/waitlist')

@@ -156,6 +156,19 @@ describe('seminar routes', () => {
     );
   });
 
+  it('stops a member who toggles a registration after 50 cancellations in an hour', async () => {
+    await insertMembers(server.pool, ['F']);
+    await importSeminar(server, 'toggled');
+    const path = '/seminars/toggled/registration';
+    for (let index = 0; index <= 50; index += 1) {
+      await sendRequest('F', 'put', path);
+      await sendRequest('F', 'delete', path, index < 50 ? 200 : 429);
+    }
+    await sendRequest('A', 'delete', path);
+    server.clock.advance({ hours: 1 });
+    assert.equal((await sendRequest('F', 'delete', path)).registered, false);
+  });
+
   it('has a database constraint against overbooking', async () => {
     await importSeminar(server, 'constraint');
     const rows = ['A', 'B', 'C'].map((memberId) => ({ member_id: memberId, seminar_id: 'constraint' }));
