@@ -10,6 +10,7 @@ import { createDevContext, DEV_PORTS, DEV_URLS } from './server/devContext.js';
 import { createInbox } from './server/inbox.js';
 import { prepareDatabase } from './server/prepareDatabase.js';
 import { attachApi } from '../server/src/attachApi.js';
+import { createHttpServer } from '../server/src/http/httpServer.js';
 
 function printInstructions() {
   const loginLines = Object.values(TEST_LOGINS).map(
@@ -38,7 +39,7 @@ await prepareDatabase(context).catch((error) => {
 });
 
 const { smsSender, emailSender, app: inboxApp } = createInbox();
-const apiServer = createServer();
+const apiServer = createHttpServer();
 const api = await attachApi(apiServer, { ...context, smsSender, emailSender });
 await once(apiServer.listen(DEV_PORTS.api, context.config.host), 'listening');
 await once(createServer(inboxApp).listen(DEV_PORTS.inbox, '127.0.0.1'), 'listening');

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 
 import closeWithGrace from 'close-with-grace';
 
@@ -9,6 +8,7 @@ import { loadServerConfig } from './src/config.js';
 import { formatFatalError } from './src/database/failures.js';
 import { assertMigrated } from './src/database/migrate.js';
 import { createRequestPool } from './src/database/pool.js';
+import { createHttpServer } from './src/http/httpServer.js';
 import { createLogger } from './src/logger.js';
 import { createEmailSender } from './src/senders/emailSender.js';
 import { createSmsSender } from './src/senders/smsSender.js';
@@ -22,7 +22,10 @@ async function startServer(config) {
   const pool = createRequestPool(config, logger);
   await assertMigrated(pool);
 
-  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 });
+  const httpServer = createHttpServer({
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionsCheckingInterval: 1000,
+  });
   const api = await attachApi(httpServer, {
     config,
     pool,

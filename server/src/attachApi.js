@@ -5,11 +5,11 @@ import { attachMessageSignals } from './notifications/messageSignals.js';
 import { startWorker } from './startWorker.js';
 
 /**
- * Serves the API and its WebSocket endpoint on `httpServer` and starts the background jobs.
+ * Serves the API and its WebSocket endpoint on a `createHttpServer` server and starts the background jobs.
  * `context` is the argument of `createApp`. `close()` waits for requests and jobs in progress.
  */
 export async function attachApi(httpServer, context) {
-  httpServer.on('request', createApp(context));
+  httpServer.mountApp(createApp(context));
   const messageSignals = attachMessageSignals(httpServer, context);
   const worker = await startWorker(context);
   return {

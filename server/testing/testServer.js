@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -14,6 +13,7 @@ import { createSession } from '../src/auth/sessions.js';
 import { loadServerConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { createPool } from '../src/database/pool.js';
+import { createHttpServer } from '../src/http/httpServer.js';
 import { createLogger } from '../src/logger.js';
 
 /**
@@ -28,7 +28,7 @@ import { createLogger } from '../src/logger.js';
 export async function startTestServer({ now, environment: overrides, templateName } = {}) {
   const database = await createTemporaryDatabase(templateName);
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'banyan-test-'));
-  const httpServer = createServer().listen(0, '127.0.0.1');
+  const httpServer = createHttpServer().listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const url = `http://127.0.0.1:${httpServer.address().port}`;
 
