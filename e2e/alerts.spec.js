@@ -116,6 +116,9 @@ test('an alert is paused, edited, deleted and restored, and stays readable offli
   await setNotificationPermission(app, 'granted');
   await openWithAlerts(app, '/alerts', { alerts: [{}] });
   const alertCard = app.getByTestId('alertCard');
+  await app.pressButton(/^At or above/);
+  await expect(app.getByTestId('priceSummary')).toBeVisible();
+  await app.pressButton('Back');
   await app.pressButton('Pause');
   await expect(app.getByText('0 of 20 active')).toBeVisible();
 

@@ -209,6 +209,14 @@ test('a saved copy opens offline, shows a newer edition, and is shared and remov
   await expect.poll(() => countSavedFiles(app)).toBe(0);
 });
 
+test('the saved copies do not wait for a fund list that has never loaded', async ({ app, server }) => {
+  await app.page.route(`${server.url}/funds`, (route) => route.abort());
+  await app.open('/factsheets');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.getByRole('radio', 'Saved (0)').click();
+  await expect(app.getByText('No saved factsheets')).toBeVisible();
+});
+
 test('a cancelled or truncated download leaves no file, and Retry saves it', async ({ app }) => {
   const interceptDownload = (handler) =>
     app.page.route(DOCUMENT_URL_PATTERN, (route) =>

@@ -78,11 +78,13 @@ test('acceptance 2, goal gap: 650,000 remains, and editing the ledger updates it
   await app.pressButton('Previous month');
   await expectSummary(app, 'August 2026', '69,000.10', '0.00');
 
+  await app.page.clock.setSystemTime('2045-03-02T12:00:00+08:00');
   await app.pressButton(/Before the goal/);
   await fillFields(app, { Amount: '1' });
   await app.pressButton('Delete entry');
   await app.pressDialogButton('Delete');
   await expectSummary(app, 'August 2026', '62,000.10', '0.00');
+  await expect(goalCard).toContainText('was due 1 Mar 2045');
   await app.pressButton('Edit goal');
   await app.pressButton('Delete goal');
   await app.pressDialogButton('Delete');

@@ -115,6 +115,15 @@ test('a holding without a known price gives neither it nor its portfolio a value
   await app.auditScreen('portfolio-unpriced-en');
 });
 
+test('a holding of a withdrawn fund can still be edited', async ({ app }) => {
+  await app.open('/portfolios/portfolio', { slices: createSlices([createHolding('withdrawn')]) });
+  await app.pressButton(/^Name not available/);
+  await expect(app.getButton('Fund, Name not available')).toBeVisible();
+  await fillFields(app, { Units: '50' });
+  await app.pressButton('Save');
+  await expect(app.getByTestId('portfolioValuation')).toHaveText('CostHK$500.00');
+});
+
 test('the portfolio screens pass the screen audit in zh-Hant', async ({ app }) => {
   await app.open('/portfolios', {
     language: 'zh-Hant',

@@ -59,7 +59,9 @@ function drawPerformance(canvas, { prices }, { returns, unitPrice }) {
   const { drawHeading } = canvas;
   drawPriceChart(canvas, prices, drawHeading(`${unitPrice} (HK$)`, { ...LEFT_COLUMN, y: 276 }));
   const trailingRows = calculateTrailingReturns(prices).map(({ period, rateOfReturn, annualised }) => [
-    annualised ? returns.annualised.replace('{{period}}', returns.periods[period]) : returns.periods[period],
+    annualised && period !== '1Y'
+      ? returns.annualised.replace('{{period}}', returns.periods[period])
+      : returns.periods[period],
     rateOfReturn,
   ]);
   drawPercentRows(canvas, trailingRows, drawHeading(returns.title, { ...RIGHT_COLUMN, y: 276 }));

@@ -2,6 +2,7 @@ import { FormikProvider, useFormik } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { styles } from './styles';
 import { SubmitButton } from './SubmitButton';
 import { Card } from '../Card/Card';
 import { DeleteButton } from '../DeleteButton/DeleteButton';
@@ -61,7 +62,7 @@ export function EditorScreen({
         actions={deleteButton && <DeleteButton variant="header" {...deleteButton} onDelete={deleteRecord} />}
         footer={<SubmitButton label={t('common.save')} disabledReason={disabledReason} />}
       >
-        <Card>{children}</Card>
+        <Card style={styles.fields}>{children}</Card>
       </Screen>
       {!completion && <DiscardGuard />}
     </FormikProvider>

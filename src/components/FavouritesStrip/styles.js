@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, marginTop: SPACING.xs },
+  section: { gap: SPACING.sm, marginVertical: SPACING.xs },
   // The cards scroll to the edges of the screen, with room for their shadows.
   carousel: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   cards: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },

@@ -14,7 +14,8 @@ export function FundField({ name, funds }) {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('funds.fund');
   const fund = funds.findFund(value);
-  const valueText = fund ? funds.getFundName(value) : t('funds.chooseFund');
+  // A saved record keeps its fund even if the list lacks it.
+  const valueText = value && !funds.isLoading ? funds.getFundName(value) : t('funds.chooseFund');
 
   function openPicker() {
     Keyboard.dismiss();

@@ -6,6 +6,7 @@ import { GoalDetails } from './GoalDetails';
 import { styles } from './styles';
 import { useGoalTotals } from '../../hooks/useLedger';
 import { useLocale } from '../../hooks/useLocale';
+import { getLocalDate } from '../../utils/formatDates';
 import { formatAmount } from '../../utils/formatNumbers';
 import { calculateGoalProgress } from '../../utils/goalProgress';
 
@@ -26,6 +27,7 @@ export function GoalProgressCard({ goal, isDetailed }) {
   if (!totals) return <Skeleton cardCount={1} />;
 
   const { gap, isReached, percent } = calculateGoalProgress(goal.targetAmount, totals);
+  const isOverdue = !isReached && goal.targetDate < getLocalDate();
   return (
     <Card
       testID="goalCard"
@@ -36,8 +38,10 @@ export function GoalProgressCard({ goal, isDetailed }) {
         <AppText variant="heading" style={styles.name}>
           {goal.name}
         </AppText>
-        <AppText variant="caption" color="secondary">
-          {t('planner.goal.deadline', { date: formatDate(goal.targetDate, 'shortMonth') })}
+        <AppText variant="caption" color={isOverdue ? 'warning' : 'secondary'}>
+          {isOverdue
+            ? t('planner.goal.overdue', { date: formatDate(goal.targetDate) })
+            : t('planner.goal.deadline', { date: formatDate(goal.targetDate, 'shortMonth') })}
         </AppText>
       </Row>
       <ProgressBar label={t('planner.goal.progress')} percent={percent} />

@@ -4,6 +4,6 @@ import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   editButton: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 });

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { AppText, Card, DividedList, ResourceView, SectionHeading, TextButton } from '..';
 import { useNews } from '../../hooks/useNews';
-import { AppText } from '../AppText/AppText';
-import { Card } from '../Card/Card';
-import { DividedList } from '../DividedList/DividedList';
 import { NewsRow } from '../NewsRow/NewsRow';
-import { ResourceView } from '../ResourceView/ResourceView';
-import { SectionHeading } from '../SectionHeading/SectionHeading';
-import { TextButton } from '../TextButton/TextButton';
 
 const ITEM_COUNT = 3;
 

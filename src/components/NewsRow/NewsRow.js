@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 
+import { ListRow } from '..';
 import { formatNewsCaption } from './newsCaption';
 import { styles } from './styles';
 import { useLocale } from '../../hooks/useLocale';
-import { ListRow } from '../ListRow/ListRow';
 
 export function NewsRow({ item }) {
   const locale = useLocale();

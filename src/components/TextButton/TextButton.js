@@ -4,9 +4,13 @@ import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 
 /** A low-emphasis action. Without `icon` it has a trailing chevron. */
-export function TextButton({ label, icon, style, ...touchableProps }) {
+export function TextButton({ label, icon, disabled, style, ...touchableProps }) {
   return (
-    <Touchable style={[styles.button, style]} {...touchableProps}>
+    <Touchable
+      disabled={disabled}
+      style={[styles.button, disabled && styles.disabled, style]}
+      {...touchableProps}
+    >
       {icon && <Icon name={icon} size={18} />}
       <AppText variant="label" color="navy" style={styles.label}>
         {label}

@@ -2,6 +2,7 @@ import { ALERT_CONDITIONS } from '@banyan/domain/priceAlerts';
 import { useFormikContext } from 'formik';
 import { View } from 'react-native';
 
+import { styles } from './styles';
 import { AmountField, AppText, DividedList, FieldFrame, OptionRow, TextField } from '../../components';
 import { FundField } from '../../components/FundField/FundField';
 import { useLocale } from '../../hooks/useLocale';
@@ -40,7 +41,7 @@ export function AlertFields({ funds }) {
     <>
       <FundField name="fundId" funds={funds} />
       <FieldFrame label={t('alerts.condition')}>
-        <View role="radiogroup" aria-label={t('alerts.condition')}>
+        <View role="radiogroup" aria-label={t('alerts.condition')} style={styles.conditions}>
           <DividedList>
             {ALERT_CONDITIONS.map((condition) => (
               <OptionRow

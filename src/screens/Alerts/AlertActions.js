@@ -32,7 +32,7 @@ export function AlertActions({ alert }) {
   }
 
   return (
-    <Row style={[styles.actions, isDisabled && styles.disabledActions]}>
+    <Row style={styles.actions}>
       <TextButton
         icon="pencil-outline"
         label={t('common.edit')}

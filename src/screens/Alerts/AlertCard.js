@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -15,6 +16,7 @@ const CONDITION_FORMATS = {
 
 export function AlertCard({ alert, funds, areNotificationsOff }) {
   const { t, formatDate } = useLocale();
+  const navigation = useNavigation();
   const { icon, formatThreshold } = CONDITION_FORMATS[alert.condition];
   const fund = funds.findFund(alert.fundId);
   const badges = [
@@ -39,6 +41,7 @@ export function AlertCard({ alert, funds, areNotificationsOff }) {
           threshold: formatThreshold(alert.threshold),
         })}
         subtitle={fund?.nav && t('alerts.latestPrice', { price: formatPrice(fund.nav) })}
+        onPress={() => navigation.navigate('FundDetail', { fundId: alert.fundId })}
         style={styles.conditionRow}
       />
       {badges.length > 0 && (

@@ -7,5 +7,4 @@ export const styles = StyleSheet.create({
   conditionRow: { paddingVertical: 0 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   actions: { paddingVertical: SPACING.xs },
-  disabledActions: { opacity: 0.45 },
 });

@@ -5,7 +5,7 @@ import { AppText, Badge, Icon, Touchable } from '../../components';
 import { COLORS } from '../../theme';
 
 /** The part of a row that opens a PDF. Without `onPress` there is none to open. `badges` are props of Badge. */
-export function DocumentButton({ title, details, badges, isPending, onPress }) {
+export function DocumentButton({ title, details, badges = [], isPending, onPress }) {
   const Container = onPress ? Touchable : View;
   const icon = onPress ? { name: 'file-pdf-box' } : { name: 'file-clock-outline', color: 'secondary' };
   return (
@@ -18,7 +18,13 @@ export function DocumentButton({ title, details, badges, isPending, onPress }) {
           <AppText variant="label" style={styles.name}>
             {title}
           </AppText>
-          {badges?.map((badge) => badge && <Badge key={badge.label} {...badge} />)}
+          {badges.length > 0 && (
+            <View style={styles.badges}>
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </View>
+          )}
         </View>
         <AppText variant="caption" color="secondary">
           {details}

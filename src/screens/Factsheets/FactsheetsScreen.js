@@ -110,8 +110,10 @@ export function FactsheetsScreen() {
             />
           </>
         }
-        resource={funds}
+        // The saved copies do not depend on the fund list.
+        resource={showsSavedCopies && !funds.data ? undefined : funds}
         listHeader={
+          showsSavedCopies &&
           copies.length > 0 && (
             <AppText variant="caption" color="secondary">
               {t('factsheets.saved.spaceUsed', {

@@ -44,7 +44,7 @@ export function FundFactsheetRow({ fund, fundName, opener, onShowOptions }) {
             tone: COPY_STATUS_TONES[copyStatus],
             label: t(`factsheets.copyStatuses.${copyStatus}`),
           },
-        ]}
+        ].filter(Boolean)}
         isPending={opener.pendingFactsheet === factsheet}
         onPress={() => opener.open({ fundId: fund.id, factsheet })}
       />

@@ -15,5 +15,6 @@ export const styles = StyleSheet.create({
   text: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: SPACING.xs },
   notice: { marginBottom: SPACING.md },
 });

@@ -24,6 +24,7 @@ function YearRow({ yearReturn: { year, rateOfReturn }, scale }) {
       </AppText>
       <View style={styles.fill}>
         <View style={[styles.yearBar, { left: `${start}%`, width: `${end - start}%`, backgroundColor }]} />
+        <View style={[styles.zeroLine, { left: `${scale(0)}%` }]} />
       </View>
       <ChangeText
         variant="strong"

@@ -12,7 +12,7 @@ export function PerformanceCard({ fund: { navDate, launchDate, trailingReturns, 
 
   function getPeriodLabel({ period, annualised }) {
     const periodName = t(`funds.returns.periods.${period}`);
-    return annualised ? t('funds.returns.annualised', { period: periodName }) : periodName;
+    return annualised && period !== '1Y' ? t('funds.returns.annualised', { period: periodName }) : periodName;
   }
 
   return (

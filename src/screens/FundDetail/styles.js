@@ -19,6 +19,14 @@ export const styles = StyleSheet.create({
   },
   yearRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   yearBar: { minWidth: SPACING.xs / 2, height: SPACING.sm, borderRadius: SPACING.xs / 2 },
+  // It overhangs its bar to meet the line of the next row.
+  zeroLine: {
+    position: 'absolute',
+    top: -SPACING.md,
+    bottom: -SPACING.md,
+    width: 1,
+    backgroundColor: COLORS.divider,
+  },
   expandButton: { marginVertical: -SPACING.sm },
   allocation: {
     flexDirection: 'row',

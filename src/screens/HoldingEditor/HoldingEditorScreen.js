@@ -48,7 +48,7 @@ export function HoldingEditorScreen({ route }) {
     );
   return (
     <HoldingForm
-      key={holdingId}
+      key={holdingId ?? fundId}
       holding={holding}
       fundId={fundId}
       portfolios={portfolios}

@@ -24,8 +24,8 @@ export function EntryRow({ entry: { id, date, kind, amount, category, note } }) 
             {formatAmount(kind === 'expense' ? `-${amount}` : amount, { isSigned: isIncome })}
           </AppText>
         </Row>
-        <AppText variant="caption" color="secondary">
-          {[formatDate(date, 'dayMonth'), note].filter(Boolean).join(' · ')}
+        <AppText variant="caption" color="secondary" numberOfLines={2}>
+          {[formatDate(date, 'dayMonth'), note.replace(/\s+/g, ' ')].filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </Touchable>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { styles } from './styles';
-import { AppText, Card, DividedList, Icon, Touchable } from '../../components';
+import { AppText, Card, DividedList, Icon, Row, Touchable } from '../../components';
 import { PortfolioValue } from '../../components/PortfolioValue/PortfolioValue';
 import { useLocale } from '../../hooks/useLocale';
 import { formatPrice, formatUnits } from '../../utils/formatNumbers';
@@ -23,13 +23,14 @@ function HoldingRow({ holding, funds }) {
         </AppText>
         <Icon name="chevron-right" color="secondary" />
       </View>
-      <AppText variant="caption" color="secondary">
-        {t('portfolios.holding.purchase', {
-          units: formatUnits(units),
-          price: formatPrice(buyPrice),
-          date: formatDate(buyDate),
-        })}
-      </AppText>
+      <Row style={styles.purchase}>
+        <AppText variant="caption" color="secondary">
+          {t('portfolios.holding.purchase', { units: formatUnits(units), price: formatPrice(buyPrice) })}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {formatDate(buyDate)}
+        </AppText>
+      </Row>
       <PortfolioValue valuation={calculateValuation([holding], funds.findFund)} />
     </Touchable>
   );
