@@ -44,6 +44,16 @@ function startRunner(context) {
   });
 }
 
+/** Resolves when `runner` has failed, or when it has stopped after the abort of `signal`. */
+async function superviseRunner(runner, signal) {
+  // After two failures to record a result, `runner.promise` can stay pending although no job runs any more.
+  const failurePromise = once(runner.events, 'pool:fatalError', { signal });
+  await Promise.race([runner.promise, failurePromise]).catch(() => {});
+  // `stop` rejects if the runner has already stopped itself.
+  const stopPromise = runner.stop().catch(() => {});
+  if (signal.aborted) await stopPromise;
+}
+
 /**
  * Runs the background jobs until `stop()`. They have their own pool, so that a slow SMTP server or a long deletion
  * takes no connection from requests. The runner exits when it cannot record a job's result, and is restarted.
@@ -56,8 +66,7 @@ export async function startWorker(apiContext) {
   const loop = startLoop({ name: 'runJobs', delayMs: RESTART_DELAY_MS, logger }, async (signal) => {
     const runner = initialRunner ?? (await startRunner(context));
     initialRunner = null;
-    if (!signal.aborted) await Promise.race([runner.promise, once(signal, 'abort')]);
-    if (signal.aborted) await runner.stop();
+    await superviseRunner(runner, signal);
   });
   return {
     async stop() {

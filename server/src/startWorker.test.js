@@ -28,3 +28,28 @@ test('deleteFailedJobs deletes only the jobs that have no attempts left', async 
   await waitUntil(async () => (await listFailedJobs()).length < 2);
   assert.deepEqual(await listFailedJobs(), [[25]]);
 });
+
+test('jobs resume after two results could not be recorded while a third job was running', async (testContext) => {
+  const addJob = (name) =>
+    pool.query('SELECT graphile_worker.add_job($1, $2)', [name, { memberId: 'M2', language: 'en' }]);
+  await insertMembers(pool, ['M2']);
+  await pool.query(`
+    SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs));
+    CREATE SEQUENCE failure_count;
+    CREATE FUNCTION fail_write() RETURNS trigger LANGUAGE plpgsql
+    AS $$ BEGIN RAISE 'write failure %', nextval('failure_count'); END $$;
+    CREATE TRIGGER fail_write BEFORE DELETE ON graphile_worker._private_jobs EXECUTE FUNCTION fail_write()`);
+  let finishEmail;
+  const sendEmail = testContext.mock.method(server.emailSender, 'send', async () => {});
+  sendEmail.mock.mockImplementationOnce(() => new Promise((resolve) => (finishEmail = resolve)));
+  await addJob('sendPasswordChangedEmail');
+  await waitUntil(() => finishEmail);
+
+  await pool.query(`SELECT graphile_worker.add_job('deleteExpiredCredentials') FROM generate_series(1, 2)`);
+  await waitUntil(async () => (await pool.query('SELECT FROM failure_count WHERE last_value >= 2')).rowCount);
+  await pool.query('DROP FUNCTION fail_write CASCADE');
+  finishEmail();
+
+  await addJob('sendPasswordChangedEmail');
+  await waitUntil(() => sendEmail.mock.callCount() >= 2);
+});
