@@ -19,6 +19,9 @@ const Stack = createNativeStackNavigator();
 
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
 
+// From iOS 26 a swipe anywhere goes back by default, which conflicts with dragging along a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const STACK_SCREENS = STACK_ROUTES.map(({ name, component, access }) => (
   <Stack.Screen
     key={name}
@@ -48,7 +51,7 @@ export function RootNavigator() {
         documentTitle={{ enabled: false }}
         onStateChange={handleInput}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {STACK_SCREENS}
         </Stack.Navigator>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../components';
 import { TAB_ROUTES } from './routes';
@@ -7,6 +7,9 @@ import { styles } from './styles';
 
 // Five labels share the width of the narrowest phone.
 const MAX_FONT_SCALE = 1.3;
+
+// React Native maps `tab` to no iOS trait, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
@@ -19,7 +22,7 @@ export function TabBar({ state, navigation, insets }) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { AuthRequest } from 'expo-auth-session';
 import * as Linking from 'expo-linking';
@@ -14,7 +14,11 @@ import { network } from './network';
 import { screenPrivacy } from './screenPrivacy';
 import { secureStore } from './secureStore';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('expo-auth-session', () => ({ AuthRequest: jest.fn() }));
 jest.mock('expo-linking');
 jest.mock('expo-network');
@@ -68,12 +72,16 @@ test('screen privacy blurs on iOS and sets the secure flag on Android', async ()
   expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(Number(Platform.OS === 'android'));
 });
 
-test('the date picker reports the local calendar date, and closes after it on Android', () => {
+test('the date picker reports the local calendar date; its Android dialog opens once and then closes', () => {
+  const isAndroid = Platform.OS === 'android';
   const [onChange, onClose] = [jest.fn(), jest.fn()];
-  render(<DatePicker value="2026-08-15" onChange={onChange} onClose={onClose} />);
-  const [{ value, onValueChange }] = DateTimePicker.mock.lastCall;
+  const renderPicker = () => <DatePicker value="2026-08-15" onChange={onChange} onClose={() => onClose()} />;
+  render(renderPicker()).rerender(renderPicker());
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Number(isAndroid));
+
+  const [{ value, onValueChange }] = (isAndroid ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall;
   expect(value).toEqual(new Date(2026, 7, 15));
   onValueChange({}, new Date(2027, 1, 1, 0, 30));
   expect(onChange).toHaveBeenCalledWith('2027-02-01');
-  expect(onClose).toHaveBeenCalledTimes(Number(Platform.OS === 'android'));
+  expect(onClose).toHaveBeenCalledTimes(Number(isAndroid));
 });

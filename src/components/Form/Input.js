@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { styles } from './styles';
+import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { recordActivity } from '../../store/sessionExpiry';
 import { COLORS } from '../../theme';
 import { AppText } from '../AppText/AppText';
@@ -22,6 +23,7 @@ export function Input({ label, prefix, suffix, isInvalid, style, onChangeText, o
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={COLORS.secondary}
         style={styles.input}
         onChangeText={(text) => {

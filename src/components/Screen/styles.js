@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS, CONTENT_COLUMN, DIMENSIONS, RADII, SPACING } from '../../theme';
 
+const OVERSCROLL_HEIGHT = 600;
+
 const column = { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg };
 const lowerCorners = { borderBottomLeftRadius: RADII.header, borderBottomRightRadius: RADII.header };
 
@@ -19,6 +21,8 @@ export const styles = StyleSheet.create({
   actions: { minWidth: DIMENSIONS.touchTarget, flexDirection: 'row', gap: SPACING.sm },
   // The body starts behind the header's rounded corners.
   body: { flex: 1, marginTop: -RADII.header },
+  overscroll: { position: 'absolute', top: -OVERSCROLL_HEIGHT, width: '100%', height: OVERSCROLL_HEIGHT },
+  refreshControlOnNavy: { zIndex: 1 },
   summary: { ...lowerCorners, paddingTop: RADII.header },
   summaryColumn: { ...column, gap: SPACING.sm, paddingBottom: SPACING.lg },
   content: { ...column, gap: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xl },

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import { styles } from './styles';
+import { useIsAppInactive } from './useIsAppInactive';
+import { selectIsMember } from '../../store/sessionSlice';
 import { SPACING } from '../../theme';
 import { IconButton } from '../IconButton/IconButton';
 import { SectionHeading } from '../SectionHeading/SectionHeading';
@@ -34,6 +37,9 @@ export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isMember = useSelector(selectIsMember);
+  // On iOS, the blur of `screenPrivacy` lies below a Modal.
+  const isHidden = useIsAppInactive() && isMember;
   return (
     <Modal
       transparent
@@ -54,7 +60,13 @@ export function Sheet({ title, onClose, children }) {
           onClose={onClose}
         >
           <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}>
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + SPACING.xl },
+                isHidden && styles.hiddenContent,
+              ]}
+            >
               <SectionHeading
                 title={title}
                 action={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}

@@ -17,4 +17,5 @@ export const styles = StyleSheet.create({
     backgroundColor: COLORS.divider,
   },
   content: { ...CONTENT_COLUMN, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  hiddenContent: { opacity: 0 },
 });
