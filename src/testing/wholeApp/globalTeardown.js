@@ -1,0 +1,3 @@
+module.exports = function stopSeededApi() {
+  return globalThis.seededServer.close();
+};
