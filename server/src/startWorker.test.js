@@ -39,16 +39,16 @@ test('jobs resume after two results could not be recorded while a third job was 
     CREATE FUNCTION fail_write() RETURNS trigger LANGUAGE plpgsql
     AS $$ BEGIN RAISE 'write failure %', nextval('failure_count'); END $$;
     CREATE TRIGGER fail_write BEFORE DELETE ON graphile_worker._private_jobs EXECUTE FUNCTION fail_write()`);
-  let finishEmail;
+  let failEmail;
   const sendEmail = testContext.mock.method(server.emailSender, 'send', async () => {});
-  sendEmail.mock.mockImplementationOnce(() => new Promise((resolve) => (finishEmail = resolve)));
+  sendEmail.mock.mockImplementationOnce(() => new Promise((_resolve, reject) => (failEmail = reject)));
   await addJob('sendPasswordChangedEmail');
-  await waitUntil(() => finishEmail);
+  await waitUntil(() => failEmail);
 
   await pool.query(`SELECT graphile_worker.add_job('deleteExpiredCredentials') FROM generate_series(1, 2)`);
   await waitUntil(async () => (await pool.query('SELECT FROM failure_count WHERE last_value >= 2')).rowCount);
   await pool.query('DROP FUNCTION fail_write CASCADE');
-  finishEmail();
+  failEmail(new Error('SMTP server unavailable'));
 
   await addJob('sendPasswordChangedEmail');
   await waitUntil(() => sendEmail.mock.callCount() >= 2);

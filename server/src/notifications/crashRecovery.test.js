@@ -81,13 +81,14 @@ describe('delivery by a production server that fails', () => {
     await assertDeliveredOnce('interrupted');
   });
 
-  it('resumes without a restart after a job ends during a database outage', async () => {
+  it('resumes without a restart, and does not repeat an email that was accepted during a database outage', async () => {
     smtp.isStalled = true;
     await enqueueEmail('reconnected');
     const answerEmail = await waitUntil(() => smtp.stalledCallbacks.shift());
     databaseProxy.stop();
     smtp.isStalled = false;
-    answerEmail(new Error('try again later'));
+    smtp.subjects.push('reconnected');
+    answerEmail();
     await waitUntil(() => deployment.api.logLines.some((line) => line.includes('runJobs failed')));
 
     await databaseProxy.start();

@@ -71,21 +71,30 @@ function composeEmail({ id, kind, payload, createdAt, member }, config) {
   };
 }
 
+// Emails that the SMTP server accepted and whose rows are not yet deleted. This process does not repeat them
+// after a database outage.
+const unrecordedMessageIds = new Set();
+
 /** Attempts the email that has been due longest. Resolves to false if none is due or the SMTP server failed. */
-function sendNextEmail({ pool, config, logger, emailSender }) {
-  return runInTransaction(pool, async (client) => {
+async function sendNextEmail({ pool, config, logger, emailSender }) {
+  let message;
+  const canContinue = await runInTransaction(pool, async (client) => {
     const email = await claimDueEmail(client);
     if (!email) return false;
     try {
-      await emailSender.send(composeEmail(email, config));
+      message = composeEmail(email, config);
+      if (!unrecordedMessageIds.has(message.messageId)) await emailSender.send(message);
     } catch (error) {
       await recordFailure(client, email, { error, logger });
       // EENVELOPE is nodemailer's code for a rejected address, which says nothing about the next email.
       return error.code === 'EENVELOPE';
     }
+    unrecordedMessageIds.add(message.messageId);
     await deletePendingEmail(client, email);
     return true;
   });
+  unrecordedMessageIds.delete(message?.messageId);
+  return canContinue;
 }
 
 /** Sends due emails. An email waits for the earlier emails of its member, and for no others. */
