@@ -9,6 +9,10 @@ import { HEADER_GRADIENT } from '../../theme';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 
+// The header does not scroll, so a long fund name in large text would leave little room for the content.
+const LONG_TITLE_LENGTH = 32;
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 export function ScreenHeader({ title, titleIcon, actions, hasBackButton, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,7 +31,8 @@ export function ScreenHeader({ title, titleIcon, actions, hasBackButton, childre
           )}
           {titleIcon}
           <AppText
-            variant="title"
+            variant={title?.length > LONG_TITLE_LENGTH ? 'strong' : 'title'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             color="onNavy"
             role="heading"
             align={hasBackButton ? 'center' : 'left'}

@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   actions: { minWidth: DIMENSIONS.touchTarget, flexDirection: 'row', gap: SPACING.sm },
   // The body starts behind the header's rounded corners.
   body: { flex: 1, marginTop: -RADII.header },
