@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
 
 function createMemoryStorage(items) {
   return {
@@ -13,19 +13,32 @@ function createMemoryStorage(items) {
   };
 }
 
-/** Returns an adapter each of whose methods is a mock that resolves to undefined. */
-function createMockAdapter() {
-  return new Proxy({}, { get: (methods, name) => (methods[name] ??= jest.fn(async () => {})) });
+/** Returns an adapter each of whose methods is, unless in `overrides`, a mock that resolves to undefined. */
+function createMockAdapter(overrides = {}) {
+  return new Proxy(overrides, { get: (methods, name) => (methods[name] ??= jest.fn(async () => {})) });
 }
 
-const fakeCrypto = {
+const NONCE_BYTE_COUNT = 12;
+const TAG_BYTE_COUNT = 16;
+
+/** Has the format of src/platform/crypto.js: the AES-GCM nonce, ciphertext and tag in Base64. */
+const nodeCrypto = {
   generateUuid: () => randomUUID(),
   generateSecret: () => randomBytes(32).toString('hex'),
-  encryptText: async (plaintext, secret) => Buffer.from(secret + plaintext).toString('base64'),
+  async encryptText(plaintext, secret) {
+    const nonce = randomBytes(NONCE_BYTE_COUNT);
+    const cipher = createCipheriv('aes-256-gcm', Buffer.from(secret, 'hex'), nonce);
+    return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]).toString(
+      'base64',
+    );
+  },
   async decryptText(encryptedText, secret) {
-    const text = Buffer.from(encryptedText, 'base64').toString();
-    if (!text.startsWith(secret)) throw new Error('secret does not match encryptedText');
-    return text.slice(secret.length);
+    const bytes = Buffer.from(encryptedText, 'base64');
+    const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
+    const decipher = createDecipheriv('aes-256-gcm', Buffer.from(secret, 'hex'), nonce);
+    decipher.setAuthTag(bytes.subarray(-TAG_BYTE_COUNT));
+    const ciphertext = bytes.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT);
+    return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
   },
 };
 
@@ -35,7 +48,7 @@ export function createTestPlatform({ previousPlatform, ...overrides } = {}) {
     apiUrl: 'https://api.banyan.example',
     storage: createMemoryStorage(new Map(previousPlatform?.storage.items)),
     secureStore: createMemoryStorage(new Map(previousPlatform?.secureStore.items)),
-    crypto: fakeCrypto,
+    crypto: nodeCrypto,
     locale: { getLanguageTag: () => 'en-HK' },
     network: { checkIsOnline: async () => true, addListener: () => () => {} },
     authSession: createMockAdapter(),
@@ -44,7 +57,7 @@ export function createTestPlatform({ previousPlatform, ...overrides } = {}) {
     documentExport: createMockAdapter(),
     haptics: createMockAdapter(),
     linking: createMockAdapter(),
-    notifications: createMockAdapter(),
+    notifications: createMockAdapter({ listScheduled: jest.fn(async () => []) }),
     savedFiles: createMockAdapter(),
     ...overrides,
   };
