@@ -6,8 +6,8 @@ import {
   tapNotification,
   waitForNotification,
 } from './support/notifications.js';
-import { enqueueMessage } from '../server/src/notifications/outbox.js';
 import { spawnServer } from '../server/testing/childProcesses.js';
+import { enqueueMessage } from '../server/testing/outbox.js';
 
 const MEMBER = TEST_LOGINS.newJoiner;
 

@@ -1,5 +1,5 @@
 // Importing this module replaces the seminar renderer, in a test or, with `--import`, in a child process.
-import { enqueueMessage } from '../src/notifications/outbox.js';
+import { enqueueMessage } from './outbox.js';
 import { MESSAGE_RENDERERS } from '../src/notifications/renderers.js';
 
 MESSAGE_RENDERERS.seminar = {
