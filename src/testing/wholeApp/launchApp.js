@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
-import { Profiler } from 'react';
 import { Linking } from 'react-native';
 
+import { renderWithChecks } from './renderWithChecks';
 import App from '../../../App';
 import { LINK_PREFIX } from '../../config/appIdentity';
 import { createNativePlatform } from '../../platform/createNativePlatform';
@@ -22,25 +21,6 @@ export const adoptSession =
     await credentials.saveAccessToken(SEEDED_API.accessToken);
     dispatch(sessionStarted({ memberId: SEEDED_API.memberId, grantType, now: Date.now() }));
   };
-
-function findStringsOutsideText(node) {
-  if (typeof node === 'string') return [node];
-  return node?.type === 'Text' ? [] : (node?.children ?? []).flatMap(findStringsOutsideText);
-}
-
-/** Logs an error, as a phone does, for each commit with a string outside `<Text>`. */
-function renderWithTextCheck(element) {
-  let result = null;
-  function checkCommit() {
-    for (const text of [result?.toJSON()].flat().flatMap(findStringsOutsideText))
-      console.error(`the string ${JSON.stringify(text)} is outside <Text>`);
-  }
-  result = render(
-    <Profiler id="app" onRender={checkCommit}>
-      {element}
-    </Profiler>,
-  );
-}
 
 let store;
 
@@ -63,5 +43,5 @@ export async function launchApp(path, { language = 'en', isOnboarded = true, act
   for (const action of actions) await store.dispatch(action);
 
   Linking.getInitialURL.mockResolvedValue(path && LINK_PREFIX + path);
-  renderWithTextCheck(<App platform={platform} />);
+  renderWithChecks(<App platform={platform} />);
 }
