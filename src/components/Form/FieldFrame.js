@@ -12,14 +12,11 @@ export function FieldFrame({ label, hint, error, children }) {
       <AppText variant="label">{label}</AppText>
       {children}
       {Boolean(error || hint) && (
-        <AppText
-          variant="caption"
-          color={error ? 'loss' : 'secondary'}
-          role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : undefined}
-        >
-          {error || hint}
-        </AppText>
+        <View aria-live={error ? 'polite' : undefined} collapsable={false}>
+          <AppText variant="caption" color={error ? 'loss' : 'secondary'} role={error ? 'alert' : undefined}>
+            {error || hint}
+          </AppText>
+        </View>
       )}
     </View>
   );
