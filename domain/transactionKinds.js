@@ -13,9 +13,6 @@ export const TRANSACTION_SIGNS = {
 
 export const TRANSACTION_KINDS = Object.keys(TRANSACTION_SIGNS);
 
-/** The kinds that move money into or out of an account, and so count in its rate of return. */
-export const EXTERNAL_KINDS = ['contribution', 'transferIn', 'withdrawal', 'transferOut', 'forfeiture'];
-
 export const SWITCH_KINDS = ['switchIn', 'switchOut'];
 
 /** In display order. */

@@ -13,6 +13,10 @@ paths:
                 properties:
                   status: { type: string, enum: [ok] }
         default: { $ref: '#/responses/Error' }
+    head:
+      summary: As GET, for monitors that send HEAD
+      responses:
+        default: { description: The status of GET }
 
 responses:
   Error:

@@ -1,12 +1,12 @@
 paths:
   /documents/{name}:
+    parameters:
+      - { name: name, in: path, required: true, schema: { type: string, maxLength: 255 } }
     get:
       summary: Returns a factsheet or a news image
       description: >-
         `name` is the SHA-256 digest of the content and a file extension, so the response is cached as immutable
         and has the digest as its ETag. Range and conditional requests are supported.
-      parameters:
-        - { name: name, in: path, required: true, schema: { type: string, maxLength: 255 } }
       responses:
         '200':
           description: The file
@@ -18,3 +18,7 @@ paths:
         '412': { description: A precondition failed }
         '416': { description: The range is outside the file }
         default: { $ref: './common.yaml#/responses/Error' }
+    head:
+      summary: As GET, without the file
+      responses:
+        default: { description: The status and headers of GET }

@@ -70,7 +70,7 @@ test('SIGTERM completes the request in progress and closes a connection that sta
 
 test('a blocked statement or a silent connection is a 503 and does not keep the pool', async () => {
   await deployment.startApi({ DATABASE_POOL_SIZE: '1', DATABASE_TIMEOUT_MS: '2000' });
-  const isHealthy = async () => (await supertest(deployment.api.url).get('/health')).ok;
+  const isHealthy = async () => (await supertest(deployment.api.url).head('/health')).ok;
 
   for (const injectFault of [() => {}, databaseProxy.dropReplies]) {
     let responsePromise;

@@ -39,7 +39,7 @@ export async function insertAccountReferenceData(pool) {
  * Replaces all accounts, prices, transactions and directions.
  * `accounts` is `{ [accountNo]: columnOverrides }` and `prices` is `{ [fundId]: { [date]: nav } }`.
  */
-export async function replaceAccountData(
+async function replaceAccountData(
   pool,
   { accounts = { A1: {} }, prices = {}, transactions = [], directions = [] },
 ) {

@@ -1,6 +1,9 @@
 import { roundDecimal, sumDecimals } from '@banyan/domain/decimals';
-import { EXTERNAL_KINDS, SWITCH_KINDS, TRANSACTION_SIGNS } from '@banyan/domain/transactionKinds';
+import { SWITCH_KINDS, TRANSACTION_SIGNS } from '@banyan/domain/transactionKinds';
 import Big from 'big.js';
+
+/** The kinds that move money into or out of an account, and so count in its rate of return. */
+const EXTERNAL_KINDS = ['contribution', 'transferIn', 'withdrawal', 'transferOut', 'forfeiture'];
 
 /**
  * A test oracle that sums `transactions` (table rows) directly with big.js, sharing no code with the API.

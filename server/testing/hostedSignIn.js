@@ -6,7 +6,7 @@ import { insertMembers } from './insertRows.js';
 import { waitUntil } from './waitUntil.js';
 import { hashPassword } from '../src/auth/passwords.js';
 
-export const REDIRECT_URI = 'hk.banyan.mpf://auth';
+const REDIRECT_URI = 'hk.banyan.mpf://auth';
 
 const HTML_ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'" };
 

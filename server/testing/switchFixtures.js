@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildTransaction, MEMBER_ID, startAccountServer } from './accountFixtures.js';
 
 /** Monday, 10:00 in Hong Kong. */
-export const SUBMISSION_TIME = '2027-03-01T10:00:00+08:00';
+const SUBMISSION_TIME = '2027-03-01T10:00:00+08:00';
 export const DEALING_DATE = '2027-03-01';
 
 const NAVS = { '2020-01-02': 10, [DEALING_DATE]: 10 };

@@ -3,7 +3,7 @@ import { ApiError } from '../http/ApiError.js';
 import { getSubscriberAddress } from '../http/subscriberAddress.js';
 
 /** A counter refuses further events once it has `maxCount` of them within `window` of the first. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   passwordFailuresPerMember: { maxCount: 10, window: { minutes: 15 } },
   failuresPerAddress: { maxCount: 100, window: { minutes: 15 } },
   // The window covers the lifetime of a sign-in attempt and of a password link.
