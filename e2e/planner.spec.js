@@ -119,7 +119,7 @@ test('an entry dated 15 August keeps its date in Vancouver', async ({ app, creat
 test('Planner and its forms pass the screen audit in zh-Hant with long text', async ({ app }) => {
   const goal = {
     id: 'goal',
-    name: '六十歲退休環遊世界及供子女到海外升學的儲備',
+    name: '六十歲退休環遊世界及供子女到海外升學的儲備'.padEnd(40, 'W'),
     targetAmount: '12345678.9',
     targetDate: '2045-03-01',
     creationDate: '2026-08-01',

@@ -56,7 +56,7 @@ test('it opens at the page although canOpenURL is false, and stops reading where
   expect(Linking.openURL.mock.calls).toEqual([[`${FACTSHEET.documentUrl}#page=3`]]);
   expect(fetch.mock.calls[0][1].headers).toEqual({ Range: 'bytes=0-1023' });
   expect(response.body.getReader().read).toHaveBeenCalledTimes(2);
-  expect(response.body.getReader().cancel).toHaveBeenCalled();
+  expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
 });
 
 test('a double tap opens once, whether or not the first tap has finished', async () => {

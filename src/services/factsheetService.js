@@ -13,7 +13,6 @@ async function readFirstBytes(response) {
     if (done) break;
     bytes.push(...chunk.subarray(0, PDF_HEADER_RANGE));
   }
-  await reader.cancel();
   return bytes;
 }
 
@@ -38,6 +37,8 @@ export async function checkPdf(documentUrl, signal) {
   } catch {
     return controller.signal.aborted ? 'timeout' : 'unreachable';
   } finally {
+    // On iOS, cancelling the reader would only discard the rest of the download.
+    abortRequest();
     clearTimeout(timer);
     signal.removeEventListener('abort', abortRequest);
   }

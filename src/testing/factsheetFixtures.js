@@ -26,7 +26,6 @@ export function createStreamedResponse(chunkTexts = ['%PDF-1.7']) {
   const chunks = chunkTexts.map((text) => Uint8Array.from(Buffer.from(text)));
   const reader = {
     read: jest.fn(async () => (chunks.length > 0 ? { value: chunks.shift() } : { done: true })),
-    cancel: jest.fn(),
   };
   return { ok: true, status: 200, body: { getReader: () => reader } };
 }

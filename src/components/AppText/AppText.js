@@ -1,6 +1,7 @@
 import { Children, useContext } from 'react';
 import { Text } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../hooks/useFontScale';
 import { COLORS, TEXT_VARIANTS } from '../../theme';
 import { CHINESE_FONT_FAMILIES, ChineseFontContext, LATIN_FONT_FAMILIES } from '../../theme/fonts';
 
@@ -17,7 +18,11 @@ export function AppText({ variant = 'body', color = 'text', weight, align, style
     isChineseFontLoaded && containsChinese(children) ? CHINESE_FONT_FAMILIES : LATIN_FONT_FAMILIES;
   const fontFamily = fontFamilies[weight ?? variantWeight];
   return (
-    <Text style={[metrics, { color: COLORS[color], fontFamily, textAlign: align }, style]} {...textProps}>
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[metrics, { color: COLORS[color], fontFamily, textAlign: align }, style]}
+      {...textProps}
+    >
       {children}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { styles } from './styles';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { COLORS, TONES } from '../../theme';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
@@ -8,6 +9,7 @@ import { Touchable } from '../Touchable/Touchable';
 
 /** An inline notice. `action` is `{ label, onPress }`. */
 export function Banner({ tone = 'info', icon = TONES[tone].icon, title, message, action, style }) {
+  useVoiceOverAnnouncement(tone === 'error' && message);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

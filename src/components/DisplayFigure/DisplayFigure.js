@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { DIMENSIONS, SPACING, TEXT_VARIANTS } from '../../theme';
 import { AppText } from '../AppText/AppText';
 
@@ -9,7 +10,8 @@ const HORIZONTAL_INSETS = 4 * SPACING.lg;
 
 /** A headline figure. It shrinks to fit a card's width, because an amount must never wrap or be cut. */
 export function DisplayFigure({ children: text, ...textProps }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const availableWidth = Math.min(width, DIMENSIONS.contentMaxWidth) - HORIZONTAL_INSETS;
   const fittingSize = Math.floor(availableWidth / (text.length * CHARACTER_WIDTH * fontScale));
   return (

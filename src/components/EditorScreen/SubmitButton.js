@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { AppText } from '../AppText/AppText';
@@ -24,9 +24,11 @@ export function SubmitButton({ label, disabledReason }) {
       {disabledReason && <Banner tone="warning" message={disabledReason} />}
       {!disabledReason && status?.error && <Banner tone="error" message={describeError(status.error)} />}
       {submitCount > 0 && !isValid && (
-        <AppText variant="caption" color="loss" align="center" aria-live="polite">
-          {t('forms.checkFields')}
-        </AppText>
+        <View aria-live="polite" collapsable={false}>
+          <AppText variant="caption" color="loss" align="center">
+            {t('forms.checkFields')}
+          </AppText>
+        </View>
       )}
       <Button
         label={label}

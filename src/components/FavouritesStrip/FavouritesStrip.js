@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText, Card, ListRow, ResourceView, Row, SectionHeading } from '..';
 import { styles } from './styles';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFunds } from '../../hooks/useFunds';
 import { useLocale } from '../../hooks/useLocale';
 import { selectFavourites } from '../../store/favouritesSlice';
@@ -14,7 +15,7 @@ const CARD_WIDTH = 164;
 function FavouriteCard({ fund, name }) {
   const { formatDate } = useLocale();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Card
       onPress={() => navigation.navigate('FundDetail', { fundId: fund.id })}

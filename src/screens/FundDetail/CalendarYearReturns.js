@@ -2,10 +2,11 @@ import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { styles } from './styles';
 import { AppText, ChangeText, TextButton } from '../../components';
+import { useFontScale } from '../../hooks/useFontScale';
 import { COLORS } from '../../theme';
 
 const COLLAPSED_YEAR_COUNT = 5;
@@ -14,7 +15,7 @@ const YEAR_WIDTH = 38;
 const RATE_WIDTH = 72;
 
 function YearRow({ yearReturn: { year, rateOfReturn }, scale }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [start, end] = extent([scale(0), scale(Number(rateOfReturn))]);
   const backgroundColor = Number(rateOfReturn) < 0 ? COLORS.loss : COLORS.gain;
   return (

@@ -31,16 +31,11 @@ export function MonthSummaryCard({ month, totals, onMonthChange }) {
           label={t('planner.summary.previousMonth')}
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
-        <AppText
-          variant="heading"
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          align="center"
-          style={styles.fill}
-        >
-          {formatDate(month, 'month')}
-        </AppText>
+        <View aria-live="polite" collapsable={false} style={styles.fill}>
+          <AppText variant="heading" role="heading" aria-level={2} align="center">
+            {formatDate(month, 'month')}
+          </AppText>
+        </View>
         <IconButton
           icon="chevron-right"
           color="navy"
