@@ -74,6 +74,17 @@ test('input refreshes the server session at most once a minute, and a request ne
   expect(countRequests('/auth/refresh')).toBe(2);
 });
 
+test('a refresh that fails to connect is repeated on the next input', async () => {
+  const { store } = await startSignedInApp();
+  delete handlers['POST /auth/refresh'];
+  for (const idleTimeMs of [5 * MINUTE_MS, 2000]) {
+    jest.setSystemTime(Date.now() + idleTimeMs);
+    await store.dispatch(recordActivity());
+  }
+  expect(countRequests('/auth/refresh')).toBe(2);
+  expect(selectIsMember(store.getState())).toBe(true);
+});
+
 test('input after the idle timeout ends the session', async () => {
   const { store } = await startSignedInApp();
   jest.setSystemTime(Date.now() + 15 * MINUTE_MS);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { styles } from './styles';
-import { AppText, Badge, Card, DividedList, Icon, Row, Touchable } from '../../components';
+import { AppText, Badge, Card, DividedList } from '../../components';
+import { RecordRow } from '../../components/RecordRow/RecordRow';
 import { useAccountLabels } from '../../hooks/useAccountLabels';
 import { useMemberAmounts } from '../../hooks/useMemberAmounts';
 
@@ -16,21 +15,16 @@ function AccountRow({ account, schemeName, onPress }) {
     account.holdings.length > 0 && t('account.pricesAsAt', { date: formatPriceDates(account.holdings) }),
   ];
   return (
-    <Touchable onPress={onPress} style={styles.accountRow}>
-      <Row>
-        <AppText variant="label">{getAccountName(account)}</AppText>
-        <AppText variant="strong">{formatAmount(account.balance)}</AppText>
-      </Row>
-      <View style={styles.inline}>
-        <AppText variant="caption" color="secondary" style={styles.fill}>
-          {detailLines.filter(Boolean).join('\n')}
-        </AppText>
-        <Icon name="chevron-right" color="secondary" />
-      </View>
+    <RecordRow
+      title={getAccountName(account)}
+      trailing={<AppText variant="strong">{formatAmount(account.balance)}</AppText>}
+      detailLines={detailLines}
+      onPress={onPress}
+    >
       {account.status !== 'active' && (
         <Badge tone="neutral" label={t(`account.statuses.${account.status}`)} />
       )}
-    </Touchable>
+    </RecordRow>
   );
 }
 

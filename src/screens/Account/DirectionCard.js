@@ -6,6 +6,7 @@ import { AllocationRow } from '../../components/AllocationRow/AllocationRow';
 import { useAccountLabels } from '../../hooks/useAccountLabels';
 import { useLocale } from '../../hooks/useLocale';
 import { buildSegments, findPercent, listFundIds } from '../../utils/allocations';
+import { joinCaption } from '../../utils/fundLabels';
 
 function DirectionRows({ account: { direction, holdings }, funds }) {
   const { t } = useLocale();
@@ -24,24 +25,21 @@ function AccountDirection({ account, funds, hasAccountName }) {
   const { t, formatDate } = useLocale();
   const { getAccountName } = useAccountLabels();
   const { accountNo, direction, directionEffectiveDate, directionStrategy } = account;
-  const hasDirection = direction.length > 0;
   return (
     <View style={styles.accountDirection}>
-      <View>
-        {hasAccountName && (
-          <AppText variant="strong" role="heading" aria-level={3}>
-            {`${getAccountName(account)}\u00a0· ${accountNo}`}
-          </AppText>
-        )}
-        <AppText variant="caption" color="secondary">
-          {hasDirection
-            ? t('account.direction.effective', { date: formatDate(directionEffectiveDate) })
-            : t('account.direction.none')}
+      {hasAccountName && (
+        <AppText variant="strong" role="heading" aria-level={3}>
+          {joinCaption([getAccountName(account), accountNo])}
         </AppText>
-      </View>
-      {hasDirection && (
+      )}
+      {direction.length === 0 ? (
+        <AppText color="secondary">{t('account.direction.none')}</AppText>
+      ) : (
         <>
           <AllocationBar segments={buildSegments(direction, funds)} />
+          <AppText variant="caption" color="secondary">
+            {t('account.direction.effective', { date: formatDate(directionEffectiveDate) })}
+          </AppText>
           <View>
             <DirectionRows account={account} funds={funds} />
           </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { HoldingRow } from './HoldingRow';
 import { SourceBalancesSheet } from './SourceBalancesSheet';
 import { styles } from './styles';
-import { Card, DividedList, DonutChart, FigureTile, TextButton } from '../../components';
+import { AppText, Card, DividedList, DonutChart, FigureTile, TextButton } from '../../components';
 import { useMemberAmounts } from '../../hooks/useMemberAmounts';
 import { buildSegments } from '../../utils/allocations';
 import { formatPercent } from '../../utils/formatNumbers';
@@ -30,6 +30,9 @@ export function HoldingsCard({ view, funds }) {
         {view.holdings.map((holding) => (
           <HoldingRow key={holding.fundId} holding={holding} funds={funds} />
         ))}
+        <AppText variant="caption" color="secondary" style={styles.footnote}>
+          {t('account.holdings.gainNote')}
+        </AppText>
       </DividedList>
       {isSourceSheetOpen && <SourceBalancesSheet view={view} onClose={() => setIsSourceSheetOpen(false)} />}
     </Card>

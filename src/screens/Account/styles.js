@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   rate: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   // The height of the loaded chart, so that the figures below it do not move.
   chartSkeleton: { height: 256, justifyContent: 'center' },
-  accountRow: { gap: SPACING.xs / 2, paddingVertical: SPACING.md },
+  footnote: { paddingVertical: SPACING.md },
   holdingsSummary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

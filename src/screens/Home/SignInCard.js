@@ -18,7 +18,7 @@ export function SignInCard() {
           {t(hasSessionExpired ? 'session.expiredPrompt.title' : 'home.memberQuestion')}
         </AppText>
         <AppText variant="caption" color="onNavySecondary">
-          {t('session.benefits')}
+          {t(hasSessionExpired ? 'home.sessionEnded' : 'session.benefits')}
         </AppText>
       </View>
       <Button variant="gold" label={t('session.signIn')} onPress={() => navigation.navigate('SignIn')} />

@@ -6,7 +6,7 @@ import { Banner, EmptyState, ResourceView, Screen } from '../../components';
 import { STATUS_APPEARANCES } from '../../components/SwitchSummary/statusAppearances';
 import { SwitchSummary } from '../../components/SwitchSummary/SwitchSummary';
 import { useFunds } from '../../hooks/useFunds';
-import { combineResources } from '../../hooks/useResource';
+import { combineResources, isNotFound } from '../../hooks/useResource';
 import { useSwitch } from '../../hooks/useSwitches';
 
 export function SwitchDetailScreen({ navigation, route }) {
@@ -14,7 +14,6 @@ export function SwitchDetailScreen({ navigation, route }) {
   const { switchRef } = route.params;
   const funds = useFunds();
   const resource = combineResources(useSwitch(switchRef), funds);
-  const isUnknown = [400, 404].includes(resource.error?.status);
 
   const renderSwitch = (fundSwitch) => (
     <>
@@ -34,7 +33,7 @@ export function SwitchDetailScreen({ navigation, route }) {
       resource={resource}
       footer={resource.data?.status === 'Submitted' && <CancelSwitchButton switchRef={switchRef} />}
     >
-      {isUnknown ? (
+      {isNotFound(resource) ? (
         <EmptyState
           icon="file-question-outline"
           title={t('switches.detail.notFoundTitle')}

@@ -1,8 +1,7 @@
 import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
-import { View } from 'react-native';
 
-import { styles } from './styles';
-import { AppText, Badge, Icon, Row, Touchable } from '../../components';
+import { Badge } from '../../components';
+import { RecordRow } from '../../components/RecordRow/RecordRow';
 import { STATUS_APPEARANCES } from '../../components/SwitchSummary/statusAppearances';
 import { useLocale } from '../../hooks/useLocale';
 
@@ -16,17 +15,11 @@ export function SwitchRow({
     `${formatDate(submittedAt, 'date', BUSINESS_TIME_ZONE)} · ${ref}`,
   ];
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Row>
-        <AppText variant="label">{t(`switches.types.${type}.summary`)}</AppText>
-        <Badge tone={STATUS_APPEARANCES[status].tone} label={t(`switches.statuses.${status}`)} />
-      </Row>
-      <View style={styles.details}>
-        <AppText variant="caption" color="secondary" style={styles.detailText}>
-          {detailLines.join('\n')}
-        </AppText>
-        <Icon name="chevron-right" color="secondary" />
-      </View>
-    </Touchable>
+    <RecordRow
+      title={t(`switches.types.${type}.summary`)}
+      trailing={<Badge tone={STATUS_APPEARANCES[status].tone} label={t(`switches.statuses.${status}`)} />}
+      detailLines={detailLines}
+      onPress={onPress}
+    />
   );
 }

@@ -14,12 +14,14 @@ export function TransactionParts({ transaction: { kind, parts }, funds }) {
   const { formatAmount, formatUnits } = useMemberAmounts();
   return groups(parts, (part) => part.contributionSource).map(([contributionSource, sourceParts]) => (
     <View key={contributionSource} testID="transactionSource" style={styles.source}>
-      <Row>
-        <AppText variant="label">{t(`account.sources.names.${contributionSource}`)}</AppText>
+      <View style={styles.sourceHeading}>
+        <AppText variant="label" style={styles.fill}>
+          {t(`account.sources.names.${contributionSource}`)}
+        </AppText>
         <AppText variant="strong">
           {formatAmount(sumDecimals(sourceParts.map((part) => part.amount)))}
         </AppText>
-      </Row>
+      </View>
       {sourceParts.map(({ fundId, amount, units }, index) => (
         <View key={index} accessible>
           <AppText variant="caption">{funds.getFundName(fundId)}</AppText>

@@ -1,8 +1,9 @@
 import { groups } from 'd3-array';
 import { useMemo, useState } from 'react';
 
+import { KindFilter, KINDS_BY_FILTER } from './KindFilter';
 import { TransactionRow } from './TransactionRow';
-import { ChipGroup, EmptyState, SectionListScreen, useScrollReset } from '../../components';
+import { EmptyState, SectionListScreen, useScrollReset } from '../../components';
 import { AccountSelector } from '../../components/AccountSelector/AccountSelector';
 import { AmountVisibilityButton } from '../../components/AmountVisibilityButton/AmountVisibilityButton';
 import { useAccount } from '../../hooks/useAccount';
@@ -11,15 +12,6 @@ import { useLocale } from '../../hooks/useLocale';
 import { combineResources, usePagedResource } from '../../hooks/useResource';
 import { getTransactions } from '../../services/accountService';
 import { findAccount } from '../../utils/accounts';
-
-const KINDS_BY_FILTER = {
-  all: undefined,
-  contributions: ['contribution'],
-  switches: ['switchIn', 'switchOut'],
-  transfers: ['transferIn', 'transferOut'],
-  withdrawals: ['withdrawal', 'forfeiture'],
-  fees: ['fee', 'rebate'],
-};
 
 export function TransactionsScreen({ route }) {
   const { t, formatDate } = useLocale();
@@ -34,6 +26,7 @@ export function TransactionsScreen({ route }) {
   const transactions = usePagedResource(getTransactions, { accountNo, kinds: KINDS_BY_FILTER[kindFilter] });
   const resource = combineResources(transactions, overview, funds);
   const listRef = useScrollReset(accountNo, kindFilter);
+  const isPooled = accountNo === undefined && accounts.length > 1;
   const isFiltered = kindFilter !== 'all' || (accountNo !== undefined && accounts.length > 1);
 
   const sections = useMemo(
@@ -58,21 +51,15 @@ export function TransactionsScreen({ route }) {
         <AccountSelector accounts={accounts} accountNo={accountNo} onChange={setRequestedAccountNo} />
       }
       resource={resource}
-      listHeader={
-        <ChipGroup
-          label={t('statement.columns.kind')}
-          options={Object.keys(KINDS_BY_FILTER).map((value) => ({
-            value,
-            label: t(`transactions.filters.${value}`),
-          }))}
-          value={kindFilter}
-          onChange={setKindFilter}
-        />
-      }
+      listHeader={<KindFilter value={kindFilter} onChange={setKindFilter} />}
       sections={sections}
       listProps={{ ref: listRef }}
       renderItem={(transaction) => (
-        <TransactionRow transaction={transaction} accounts={accounts} funds={funds} />
+        <TransactionRow
+          transaction={transaction}
+          account={isPooled && findAccount(accounts, transaction.accountNo)}
+          funds={funds}
+        />
       )}
       emptyState={
         <EmptyState

@@ -4,7 +4,10 @@ import { COLORS, RADII, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', gap: SPACING.xs, paddingVertical: SPACING.md },
+  // The chips scroll to the edges of the screen.
+  carousel: { marginHorizontal: -SPACING.lg },
+  carouselContent: { paddingHorizontal: SPACING.lg },
+  sourceHeading: { flexDirection: 'row', gap: SPACING.sm },
   source: {
     gap: SPACING.xs,
     marginBottom: SPACING.md,

@@ -2,6 +2,7 @@ import { AppText, Banner, Button, Card, Columns } from '../../../components';
 import { useAccountLabels } from '../../../hooks/useAccountLabels';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../hooks/useLocale';
+import { joinCaption } from '../../../utils/fundLabels';
 import { PeriodSelector } from '../PeriodSelector';
 import { useStatementExport } from './useStatementExport';
 
@@ -21,7 +22,7 @@ export function StatementCard({ onPeriodChange, ...statement }) {
   return (
     <Card
       title={t('statement.title')}
-      subtitle={`${accountName} · ${formatDateRange(periodReturn.startDate, periodReturn.endDate)}`}
+      subtitle={joinCaption([accountName, formatDateRange(periodReturn.startDate, periodReturn.endDate)])}
     >
       <PeriodSelector
         label={t('statement.period')}
