@@ -30,3 +30,10 @@ test.each(['Asia/Hong_Kong', 'America/Vancouver'])('a calendar date is unchanged
   expect(formatDate('2024-02-29', 'en', 'date', zone)).toBe('29 Feb 2024');
   expect(formatDate('2024-02-29', 'zh-Hant', 'date', zone)).toBe('2024年2月29日');
 });
+
+test('a weekday does not depend on Intl.DateTimeFormat#formatToParts', () => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValue([]);
+  expect(formatDate('2027-01-10', 'zh-Hant', 'weekdayDate')).toBe('2027年1月10日（週日）');
+  expect(formatDate('2027-01-11', 'en', 'weekdayDate')).toBe('Mon, 11 Jan 2027');
+  formatToParts.mockRestore();
+});

@@ -27,15 +27,18 @@ const DATE_PATTERNS = {
   },
 };
 
-const LOCALES = { en: 'en-US', 'zh-Hant': 'zh-HK' };
+// Luxon has English names built in and asks Intl for others. Hermes on iOS reports no part for a weekday alone.
+const CHINESE_WEEKDAYS = ['週一', '週二', '週三', '週四', '週五', '週六', '週日'];
 
 /**
  * Formats a calendar date (`YYYY-MM-DD`) or an ISO time with the pattern `patternName`.
  * A time is shown in `zone`, by default the phone's; a calendar date is the same in every zone.
  */
 export function formatDate(value, language, patternName = 'date', zone = 'system') {
-  return DateTime.fromISO(value, { zone, locale: LOCALES[language] }).toFormat(
-    DATE_PATTERNS[language][patternName],
+  const dateTime = DateTime.fromISO(value, { zone, locale: 'en-US' });
+  const pattern = DATE_PATTERNS[language][patternName];
+  return dateTime.toFormat(
+    language === 'en' ? pattern : pattern.replace('ccc', CHINESE_WEEKDAYS[dateTime.weekday - 1]),
   );
 }
 

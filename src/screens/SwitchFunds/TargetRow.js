@@ -1,10 +1,11 @@
 import { isTargetPercent } from '@banyan/domain/switchRules';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { styles } from './styles';
 import { parsePercent } from './switchForm';
 import { AppText, Input, useFormField } from '../../components';
+import { useFontScale } from '../../hooks/useFontScale';
 import { describeRiskClass } from '../../utils/fundLabels';
 
 const INPUT_WIDTH = 84;
@@ -13,7 +14,7 @@ const MAX_TEXT_LENGTH = 8;
 /** `currentShares` is `[{ allocationName, percent }]`, for each allocation of the account that has the fund. */
 export function TargetRow({ fundId, currentShares, funds }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // One field holds every text, because Formik would read a dot or a bracket in a fund ID as a path.
   const { value: percentTexts, setValue } = useFormField('percentTexts');
   const isInvalid = !isTargetPercent(parsePercent(percentTexts[fundId]));
