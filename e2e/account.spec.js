@@ -115,7 +115,7 @@ test('a member has no rate before the first contribution, nor on its day', async
     },
   ]);
   await app.restart('/account');
-  await expect(app.getByTestId('rateOfReturn')).toContainText('No rate yet');
+  await expect(app.getByTestId('rateOfReturn')).toContainText('No rate for this period');
   await app.auditScreen('account-no-rate');
 });
 

@@ -15,7 +15,7 @@ export const replaceReminders =
   (seminars, seminarId) =>
   (_dispatch, getState, { platform: { notifications } }) =>
     enqueue(async () => {
-      const scheduledNotifications = (await notifications.listScheduled()) ?? [];
+      const scheduledNotifications = await notifications.listScheduled();
       const state = getState();
       const isEnabled = selectMemberId(state) !== null && selectIsKindEnabled(state, 'seminar');
       const reminders = isEnabled ? buildReminders(seminars, selectLanguage(state), Date.now()) : [];

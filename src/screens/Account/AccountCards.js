@@ -10,7 +10,7 @@ import { ReturnCard } from './ReturnCard';
 import { StatementCard } from './statement/StatementCard';
 import { PendingSwitchBanner } from '../../components/PendingSwitchBanner/PendingSwitchBanner';
 import { listOpenAccounts } from '../../utils/accounts';
-import { addFundColors } from '../../utils/allocations';
+import { addFundColors, disambiguateFundNames } from '../../utils/allocations';
 
 export function AccountCards({ overview, view, funds, onSelectAccount }) {
   const [period, setPeriod] = useState('Max');
@@ -31,7 +31,9 @@ export function AccountCards({ overview, view, funds, onSelectAccount }) {
       {view.accounts.length > 1 && (
         <AccountListCard accounts={view.accounts} funds={funds} onSelect={onSelectAccount} />
       )}
-      {view.holdings.length > 0 && <HoldingsCard view={view} funds={coloredFunds} />}
+      {view.holdings.length > 0 && (
+        <HoldingsCard view={view} funds={disambiguateFundNames(coloredFunds, view.holdings)} />
+      )}
       {openAccounts.length > 0 && (
         <DirectionCard accounts={openAccounts} funds={coloredFunds} hasAccountNames={!view.account} />
       )}

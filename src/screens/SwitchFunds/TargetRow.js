@@ -6,6 +6,7 @@ import { styles } from './styles';
 import { parsePercent } from './switchForm';
 import { AppText, Input, useFormField } from '../../components';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { describeRiskClass } from '../../utils/fundLabels';
 
 const INPUT_WIDTH = 84;
@@ -18,6 +19,7 @@ export function TargetRow({ fundId, currentShares, funds }) {
   // One field holds every text, because Formik would read a dot or a bracket in a fund ID as a path.
   const { value: percentTexts, setValue } = useFormField('percentTexts');
   const isInvalid = !isTargetPercent(parsePercent(percentTexts[fundId]));
+  useVoiceOverAnnouncement(isInvalid && t('switches.targets.wholeNumber'));
   const fundName = funds.getFundName(fundId);
   const detailLines = [
     describeRiskClass(funds.findFund(fundId), t),

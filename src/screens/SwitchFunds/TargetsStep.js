@@ -7,10 +7,13 @@ import { styles } from './styles';
 import { listAllocationNames } from './switchForm';
 import { TargetRow } from './TargetRow';
 import { AppText, Card, DividedList, Icon } from '../../components';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { findPercent } from '../../utils/allocations';
 
 function SumIndicator({ total }) {
   const { t } = useTranslation();
+  const totalText = `${total}/${TARGET_TOTAL}`;
+  useVoiceOverAnnouncement(`${t('switches.targets.total')} ${totalText}`);
   return (
     <View accessible role="status" aria-live="polite">
       <AppText variant="caption" color="onNavySecondary" align="right">
@@ -18,7 +21,9 @@ function SumIndicator({ total }) {
       </AppText>
       <View style={styles.sum}>
         {total === TARGET_TOTAL && <Icon name="check-circle" color="gold" size={18} />}
-        <AppText variant="heading" color="gold">{`${total}/${TARGET_TOTAL}`}</AppText>
+        <AppText variant="heading" color="gold">
+          {totalText}
+        </AppText>
       </View>
     </View>
   );

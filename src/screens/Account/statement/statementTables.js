@@ -1,4 +1,5 @@
 import { listOpenAccounts } from '../../../utils/accounts';
+import { disambiguateFundNames } from '../../../utils/allocations';
 import { formatAmount, formatPercent, formatPrice, formatUnits } from '../../../utils/formatNumbers';
 import { html } from '../../../utils/html';
 import { applyKindSign } from '../../../utils/transactions';
@@ -45,12 +46,13 @@ function createAccountTable({ view, funds }, { t }) {
 }
 
 function createHoldingTable({ view, funds }, { t, formatDate }) {
+  const { getFundName } = disambiguateFundNames(funds, view.holdings);
   return {
     title: t('account.holdings.title'),
     columns: ['fund', 'priceDate', 'units', 'price', 'value', 'percent'],
     textColumnCount: 1,
     rows: view.holdings.map(({ fundId, navDate, units, nav, value, percent }) => [
-      funds.getFundName(fundId),
+      getFundName(fundId),
       formatDate(navDate),
       formatUnits(units),
       formatPrice(nav),
