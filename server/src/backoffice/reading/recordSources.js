@@ -5,7 +5,6 @@ import { pipeline } from 'node:stream';
 
 import { parse } from 'csv-parse';
 
-import { readWorkbook } from './readWorkbook.js';
 import { IMPORT_LIMITS, MEGABYTE } from '../limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -91,6 +90,8 @@ export async function listRecordSources({ filePath, encoding = 'utf-8', sheetNam
     return DELIMITERS.map((delimiter) => createCsvSource({ filePath, byteCount, encoding }, delimiter));
   }
   await checkFileSize(filePath, IMPORT_LIMITS.workbookBytes, 'save it as CSV');
+  // Loading the XLSX libraries takes about 30 MB and 0.2 s, which no other command needs.
+  const { readWorkbook } = await import('./readWorkbook.js');
   const sources = (await readWorkbook(filePath)).map(createSheetSource);
   if (sheetName === undefined) return sources;
   const namedSource = sources.find((source) => source.sheetName === sheetName);
