@@ -1,4 +1,5 @@
 import { hashToken } from './tokens.js';
+import { createBatchQueue } from '../database/batchQueue.js';
 import { ApiError } from '../http/ApiError.js';
 
 /** Returns the request's Bearer token, or undefined. */
@@ -13,16 +14,32 @@ export function getAccessTokenHash(request) {
   return hashToken(accessToken);
 }
 
-/** Returns middleware that sets `request.memberId` from a live session, or responds with 401. */
+/** Resolves to a map from the hexadecimal form of each of `tokenHashes` that has a live session to its member ID. */
+async function findSessionMembers(pool, tokenHashes, now) {
+  const { rows } = await pool.query({
+    name: 'findSessionMembers',
+    // The subquery hides the length of `$1` from the planner, which would otherwise plan every execution anew.
+    text: `SELECT encode(token_hash, 'hex'), member_id FROM sessions
+           WHERE token_hash = ANY((SELECT $1::bytea[])::bytea[]) AND expires_at > $2`,
+    values: [tokenHashes, now],
+    rowMode: 'array',
+  });
+  return new Map(rows);
+}
+
+/**
+ * Returns middleware that sets `request.memberId` from a live session, or responds with 401. Concurrent requests
+ * share one query, which starts after each of them, so an ended session is never accepted.
+ */
 export function requireMember({ pool, clock }) {
+  const enqueueLookup = createBatchQueue((_key, tokenHashes) =>
+    findSessionMembers(pool, tokenHashes, clock.now()),
+  );
   return async (request, _response, next) => {
-    const { rows } = await pool.query({
-      name: 'findSessionMember',
-      text: 'SELECT member_id FROM sessions WHERE token_hash = $1 AND expires_at > $2',
-      values: [getAccessTokenHash(request), clock.now()],
-    });
-    if (rows.length === 0) throw new ApiError('unauthorised');
-    request.memberId = rows[0].member_id;
+    const tokenHash = getAccessTokenHash(request);
+    const memberIds = await enqueueLookup('sessions', tokenHash);
+    request.memberId = memberIds.get(tokenHash.toString('hex'));
+    if (request.memberId === undefined) throw new ApiError('unauthorised');
     next();
   };
 }

@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
+import { createBatchQueue } from './batchQueue.js';
+
 /** Reads the counter that the `increment_data_version` triggers of `topic` maintain. */
 export async function readDataVersion(pool, topic) {
   const { rows } = await pool.query({
@@ -11,27 +13,12 @@ export async function readDataVersion(pool, topic) {
 }
 
 /**
- * Returns a function that resolves to the result of a `read()` that started after the call.
- * Concurrent callers share one `read()`, and at most one runs at a time.
- */
-function coalesceReads(read) {
-  let activeRead = Promise.resolve();
-  let queuedRead = null;
-  const startRead = () => {
-    queuedRead = null;
-    activeRead = read();
-    return activeRead;
-  };
-  return () => (queuedRead ??= activeRead.then(startRead, startRead));
-}
-
-/**
  * Creates an in-process cache of values derived from the tables of `topic`. Every lookup checks the
  * topic's version in PostgreSQL, so the first request after an import is current on every instance.
  */
 export function createVersionedCache({ pool, topic, maxEntries }) {
   const entries = new LRUCache({ max: maxEntries });
-  const readVersion = coalesceReads(() => readDataVersion(pool, topic));
+  const readVersion = createBatchQueue(() => readDataVersion(pool, topic));
 
   /** As `get`, for a caller whose own query has just read `version` from `data_versions`. */
   function getAtVersion(version, key, loadValue) {
@@ -45,7 +32,7 @@ export function createVersionedCache({ pool, topic, maxEntries }) {
 
   return {
     /** Resolves to the cached value of `key`, calling the async `loadValue()` where it is absent or stale. */
-    get: async (key, loadValue) => getAtVersion(await readVersion(), key, loadValue),
+    get: async (key, loadValue) => getAtVersion(await readVersion(topic), key, loadValue),
     getAtVersion,
   };
 }

@@ -1,11 +1,11 @@
 import express from 'express';
 
-import { createBatchQueue } from './batchQueue.js';
 import { findSeminar, listMemberSeminars, listUpcomingSeminars } from './queries.js';
 import { changeRegistrations } from './registrations.js';
 import { createListSerialiser, formatSeminar } from './responses.js';
 import { getCounter, incrementCounters } from '../auth/rateLimits.js';
 import { requireMember } from '../auth/requireMember.js';
+import { createBatchQueue } from '../database/batchQueue.js';
 import { runInTransaction } from '../database/pool.js';
 import { ApiError } from '../http/ApiError.js';
 import { getRequestLanguage } from '../http/language.js';
