@@ -82,14 +82,14 @@ test('acceptance 7, alert permission: with notifications denied, an alert is sto
 }) => {
   await denyNotificationPrompt(app);
   await app.open(`/alert?fundId=${FUND.id}`);
-  await app.getByRole('radio', 'The daily change reaches').click();
+  await app.getByRole('radio', 'The daily change goes beyond').click();
   await app.getByRole('textbox', 'Change, up or down').fill('0.5%');
   await app.pressButton('Save');
   await expect(app.getByText('Notifications off')).toBeVisible();
 
   await app.restart('/alerts');
   const alertCard = app.getByTestId('alertCard');
-  await expect(alertCard).toContainText('Daily change of ±0.50% or more');
+  await expect(alertCard).toContainText('Daily change beyond ±0.50%');
   await expect(alertCard).toContainText('Notifications off');
   const dialogMessages = [];
   app.page.on('dialog', (dialog) => {
@@ -172,7 +172,7 @@ test('the alert screens are complete in Chinese', async ({ app }) => {
     { threshold: '1000000' },
   ];
   await openWithAlerts(app, '/alerts', { alerts, language: 'zh-Hant' });
-  await expect(app.getByText('單日變動達 ±2.00% 或以上')).toBeVisible();
+  await expect(app.getByText('單日變動超出 ±2.00%')).toBeVisible();
   await app.auditScreen('alerts-zh');
   await app.getButton('編輯').last().click();
   await app.getByRole('textbox', '升跌幅度').fill('101');

@@ -19,7 +19,7 @@ const CHECK_ALERTS = `
     WHERE alert.active AND CASE alert.condition
       WHEN 'gte' THEN price.nav >= alert.threshold
       WHEN 'lte' THEN price.nav <= alert.threshold
-      WHEN 'pctMove' THEN abs(price.nav - price.previous_nav) * 100 >= alert.threshold * price.previous_nav
+      WHEN 'pctMove' THEN abs(price.nav - price.previous_nav) * 100 > alert.threshold * price.previous_nav
     END
     -- Without the lock, an alert deleted during this statement would fail the import on a foreign key.
     FOR KEY SHARE OF alert SKIP LOCKED

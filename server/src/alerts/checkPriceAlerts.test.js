@@ -59,10 +59,10 @@ describe('price alerts on a price import', () => {
   for (const [condition, nav, reachedThreshold, missedThreshold] of [
     ['gte', '10.2', '10.2000', '10.2001'],
     ['lte', '9.8', '9.8000', '9.7999'],
-    ['pctMove', '10.2', '2.0000', '2.01'],
-    ['pctMove', '9.8', '2.0000', '2.01'],
+    ['pctMove', '10.2', '1.9900', '2'],
+    ['pctMove', '9.8', '1.9900', '2'],
   ]) {
-    it(`triggers an active ${condition} alert exactly at its threshold when 10 becomes ${nav}`, async () => {
+    it(`triggers an active ${condition} alert at ${reachedThreshold}, not ${missedThreshold}, when 10 becomes ${nav}`, async () => {
       await createAlert(condition, reachedThreshold);
       await createAlert(condition, reachedThreshold, false);
       await createAlert(condition, missedThreshold);
@@ -113,12 +113,12 @@ describe('price alerts on a price import', () => {
     const listTexts = async () =>
       (await device.listMessages()).map(({ title, body }) => `${title} | ${body}`).sort();
     assert.deepEqual(await listTexts(), [
-      'Price alert: Equity Fund | The unit price moved -2.00% to HK$9.8000 on 3 Mar 2026, reaching your ±1.50% alert.',
+      'Price alert: Equity Fund | The unit price moved -2.00% to HK$9.8000 on 3 Mar 2026, beyond your ±1.50% alert.',
       'Price alert: Equity Fund | The unit price was HK$9.8000 on 3 Mar 2026, at or below HK$9.9000.',
     ]);
     await device.update({ language: 'zh-Hant' });
     assert.deepEqual(await listTexts(), [
-      '價格提示：股票基金 | 2026年3月3日的單位價格為 HK$9.8000，單日變動 -2.00%，達到你設定的 ±1.50%。',
+      '價格提示：股票基金 | 2026年3月3日的單位價格為 HK$9.8000，單日變動 -2.00%，超出你設定的 ±1.50%。',
       '價格提示：股票基金 | 2026年3月3日的單位價格為 HK$9.8000，達到或低於 HK$9.9000。',
     ]);
   });

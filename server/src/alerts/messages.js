@@ -10,7 +10,7 @@ const TEXTS = {
     gte: ({ date, price, threshold }) => `The unit price was ${price} on ${date}, at or above ${threshold}.`,
     lte: ({ date, price, threshold }) => `The unit price was ${price} on ${date}, at or below ${threshold}.`,
     pctMove: ({ date, price, threshold, change }) =>
-      `The unit price moved ${change} to ${price} on ${date}, reaching your ±${threshold} alert.`,
+      `The unit price moved ${change} to ${price} on ${date}, beyond your ±${threshold} alert.`,
   },
   'zh-Hant': {
     dateFormat: 'yyyy年M月d日',
@@ -18,7 +18,7 @@ const TEXTS = {
     gte: ({ date, price, threshold }) => `${date}的單位價格為 ${price}，達到或高於 ${threshold}。`,
     lte: ({ date, price, threshold }) => `${date}的單位價格為 ${price}，達到或低於 ${threshold}。`,
     pctMove: ({ date, price, threshold, change }) =>
-      `${date}的單位價格為 ${price}，單日變動 ${change}，達到你設定的 ±${threshold}。`,
+      `${date}的單位價格為 ${price}，單日變動 ${change}，超出你設定的 ±${threshold}。`,
   },
 };
 
