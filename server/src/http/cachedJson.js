@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 
 import { createVersionedCache } from '../database/versionedCache.js';
 
@@ -10,7 +10,7 @@ async function encodeJson(value) {
   const body = Buffer.from(JSON.stringify(value));
   // The ETag is weak because both encodings share it.
   const etag = `W/"${createHash('sha256').update(body).digest('base64url')}"`;
-  return { body, gzipBody: await compressBody(body), etag };
+  return { body, gzipBody: await compressBody(body, { level: constants.Z_BEST_COMPRESSION }), etag };
 }
 
 /**
