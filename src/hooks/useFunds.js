@@ -5,11 +5,16 @@ import { useLocale } from './useLocale';
 import { useResource } from './useResource';
 import { getFunds } from '../services/fundService';
 
+const MAX_CACHE_AGE_SECONDS = 60;
+
 const indexById = (records = []) => new Map(records.map((record) => [record.id, record]));
 
-/** Returns the `GET /funds` resource with lookups by ID. Each call refetches, so call it once per screen. */
-export function useFunds() {
-  const resource = useResource(getFunds);
+/**
+ * Returns the `GET /funds` resource with lookups by ID, which are also under `lookups` as one memoised object.
+ * Each call refetches, so call it once per screen. `options` are those of `useResource`.
+ */
+export function useFunds(options) {
+  const resource = useResource(getFunds, undefined, options);
   const { t, localiseField } = useLocale();
   const { data } = resource;
 
@@ -34,5 +39,10 @@ export function useFunds() {
     };
   }, [data, localiseField, t]);
 
-  return { ...resource, ...lookups };
+  return { ...resource, ...lookups, lookups };
+}
+
+/** As `useFunds`, for a screen that takes its prices from another response, so a recent list needs no request. */
+export function useCachedFunds() {
+  return useFunds({ maxAgeSeconds: MAX_CACHE_AGE_SECONDS });
 }

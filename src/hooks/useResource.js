@@ -25,10 +25,14 @@ function useStoredFallback(endpoint, queryArgs, query, { skip = false }) {
 /**
  * Subscribes to a query `endpoint` and returns `{ data, asOf, error, isLoading, isFetching, refetch }`.
  * Until a request succeeds, `data` is the stored response, so `data` and `error` can both be set.
- * `options.skip` loads nothing; `options.isStoredOnly` sends no request.
+ * `options.skip` loads nothing; `options.isStoredOnly` sends no request; `options.maxAgeSeconds` sends none on
+ * mount if the last response is more recent than that.
  */
 export function useResource(endpoint, queryArgs, options = {}) {
-  const query = endpoint.useQuery(queryArgs, { skip: options.skip || options.isStoredOnly });
+  const query = endpoint.useQuery(queryArgs, {
+    skip: options.skip || options.isStoredOnly,
+    refetchOnMountOrArgChange: options.maxAgeSeconds,
+  });
   return useStoredFallback(endpoint, queryArgs, query, options);
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 
 import { AccountDetailsCard } from './AccountDetailsCard';
 import { AccountListCard } from './AccountListCard';
@@ -12,7 +12,12 @@ import { PendingSwitchBanner } from '../../components/PendingSwitchBanner/Pendin
 import { listOpenAccounts } from '../../utils/accounts';
 import { addFundColors, disambiguateFundNames } from '../../utils/allocations';
 
-export function AccountCards({ overview, view, funds, onSelectAccount }) {
+/** Renders `children` in the background after the first frame, which they would delay without being in view. */
+function DeferredMount({ children }) {
+  return useDeferredValue(true, false) && children;
+}
+
+export const AccountCards = memo(function AccountCards({ overview, view, funds, onSelectAccount }) {
   const [period, setPeriod] = useState('Max');
   // A newer account may lack the selected period. The last period is always Max.
   const periodReturn = view.returns.find((candidate) => candidate.period === period) ?? view.returns.at(-1);
@@ -27,26 +32,28 @@ export function AccountCards({ overview, view, funds, onSelectAccount }) {
       <PendingSwitchBanner accountNo={view.account?.accountNo} />
       <AccountStatusNotice view={view} />
       {periodReturn && <ReturnCard view={view} periodReturn={periodReturn} onPeriodChange={setPeriod} />}
-      {periodReturn && <LatestContributionCard view={view} />}
-      {view.accounts.length > 1 && (
-        <AccountListCard accounts={view.accounts} funds={funds} onSelect={onSelectAccount} />
-      )}
-      {view.holdings.length > 0 && (
-        <HoldingsCard view={view} funds={disambiguateFundNames(coloredFunds, view.holdings)} />
-      )}
-      {openAccounts.length > 0 && (
-        <DirectionCard accounts={openAccounts} funds={coloredFunds} hasAccountNames={!view.account} />
-      )}
-      {view.account && <AccountDetailsCard account={view.account} funds={funds} />}
-      {periodReturn && (
-        <StatementCard
-          member={overview.member}
-          view={view}
-          periodReturn={periodReturn}
-          funds={funds}
-          onPeriodChange={setPeriod}
-        />
-      )}
+      <DeferredMount>
+        {periodReturn && <LatestContributionCard view={view} />}
+        {view.accounts.length > 1 && (
+          <AccountListCard accounts={view.accounts} funds={funds} onSelect={onSelectAccount} />
+        )}
+        {view.holdings.length > 0 && (
+          <HoldingsCard view={view} funds={disambiguateFundNames(coloredFunds, view.holdings)} />
+        )}
+        {openAccounts.length > 0 && (
+          <DirectionCard accounts={openAccounts} funds={coloredFunds} hasAccountNames={!view.account} />
+        )}
+        {view.account && <AccountDetailsCard account={view.account} funds={funds} />}
+        {periodReturn && (
+          <StatementCard
+            member={overview.member}
+            view={view}
+            periodReturn={periodReturn}
+            funds={funds}
+            onPeriodChange={setPeriod}
+          />
+        )}
+      </DeferredMount>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountCards } from './AccountCards';
@@ -9,22 +9,22 @@ import { ResourceView, Screen } from '../../components';
 import { AccountSelector } from '../../components/AccountSelector/AccountSelector';
 import { AmountVisibilityButton } from '../../components/AmountVisibilityButton/AmountVisibilityButton';
 import { useAccount } from '../../hooks/useAccount';
-import { useFunds } from '../../hooks/useFunds';
+import { useCachedFunds } from '../../hooks/useFunds';
 import { combineResources } from '../../hooks/useResource';
 
 export function AccountScreen() {
   const { t } = useTranslation();
-  const funds = useFunds();
+  const funds = useCachedFunds();
   const resource = combineResources(useAccount(), funds);
   const scrollRef = useRef(null);
   const [accountNo, setAccountNo] = useState();
   const overview = resource.data;
-  const view = overview && selectAccountView(overview, accountNo);
+  const view = useMemo(() => overview && selectAccountView(overview, accountNo), [overview, accountNo]);
 
-  function selectAccount(selectedAccountNo) {
+  const selectAccount = useCallback((selectedAccountNo) => {
     setAccountNo(selectedAccountNo);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  }, []);
 
   return (
     <Screen
@@ -43,7 +43,14 @@ export function AccountScreen() {
       footer={view?.accounts.length > 0 && <SwitchButtons view={view} />}
     >
       <ResourceView resource={resource}>
-        {() => <AccountCards overview={overview} view={view} funds={funds} onSelectAccount={selectAccount} />}
+        {() => (
+          <AccountCards
+            overview={overview}
+            view={view}
+            funds={funds.lookups}
+            onSelectAccount={selectAccount}
+          />
+        )}
       </ResourceView>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -12,6 +13,19 @@ import { GoalCard } from '../../components/GoalCard/GoalCard';
 import { LatestNews } from '../../components/LatestNews/LatestNews';
 import { NextSeminarCard } from '../../components/NextSeminarCard/NextSeminarCard';
 import { selectIsMember } from '../../store/sessionSlice';
+
+// Home stays mounted, and renders again whenever another screen requests the account or the funds.
+const HomeCards = memo(function HomeCards() {
+  return (
+    <>
+      <ShortcutsCard />
+      <NextSeminarCard />
+      <GoalCard />
+      <FavouritesStrip />
+      <LatestNews />
+    </>
+  );
+});
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -36,11 +50,7 @@ export function HomeScreen() {
       summary={isMember ? <BalanceCard /> : <SignInCard />}
       resource={resource}
     >
-      <ShortcutsCard />
-      <NextSeminarCard />
-      <GoalCard />
-      <FavouritesStrip />
-      <LatestNews />
+      <HomeCards />
     </Screen>
   );
 }

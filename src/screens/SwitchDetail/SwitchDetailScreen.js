@@ -5,14 +5,14 @@ import { TargetsCard } from './TargetsCard';
 import { Banner, EmptyState, ResourceView, Screen } from '../../components';
 import { STATUS_APPEARANCES } from '../../components/SwitchSummary/statusAppearances';
 import { SwitchSummary } from '../../components/SwitchSummary/SwitchSummary';
-import { useFunds } from '../../hooks/useFunds';
+import { useCachedFunds } from '../../hooks/useFunds';
 import { combineResources, isNotFound } from '../../hooks/useResource';
 import { useSwitch } from '../../hooks/useSwitches';
 
 export function SwitchDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { switchRef } = route.params;
-  const funds = useFunds();
+  const funds = useCachedFunds();
   const resource = combineResources(useSwitch(switchRef), funds);
 
   const renderSwitch = (fundSwitch) => (

@@ -7,7 +7,7 @@ import { EmptyState, SectionListScreen, useScrollReset } from '../../components'
 import { AccountSelector } from '../../components/AccountSelector/AccountSelector';
 import { AmountVisibilityButton } from '../../components/AmountVisibilityButton/AmountVisibilityButton';
 import { useAccount } from '../../hooks/useAccount';
-import { useFunds } from '../../hooks/useFunds';
+import { useCachedFunds } from '../../hooks/useFunds';
 import { useLocale } from '../../hooks/useLocale';
 import { combineResources, usePagedResource } from '../../hooks/useResource';
 import { getTransactions } from '../../services/accountService';
@@ -17,7 +17,7 @@ export function TransactionsScreen({ route }) {
   const { t, formatDate } = useLocale();
   const [requestedAccountNo, setRequestedAccountNo] = useState(route.params?.accountNo);
   const [kindFilter, setKindFilter] = useState('all');
-  const funds = useFunds();
+  const funds = useCachedFunds();
   const overview = useAccount();
   const accounts = overview.data?.accounts ?? [];
   // The route can name another member's account: it outlives a session, and it is a deep link.
