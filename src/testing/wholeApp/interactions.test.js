@@ -42,7 +42,7 @@ test('Onboarding changes the language and continues to Home as a guest', async (
 test('the line chart and the donut of Account draw paths once they have a size', async () => {
   await launchApp('account', { actions: [adoptSession()] });
   const { parent: lineChart } = (await screen.findByTestId('chartReadout')).parent;
-  for (const chart of [lineChart, screen.getByLabelText(/^Holdings chart/)]) {
+  for (const chart of [lineChart, await screen.findByLabelText(/^Holdings chart/)]) {
     layOutViews(chart);
     const paths = chart.findAll((node) => node.type === 'skPath');
     expect(paths.length).toBeGreaterThan(2);
