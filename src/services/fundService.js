@@ -8,6 +8,8 @@ export const { getFunds, getFund, getFundPrices } = api
     endpoints: (build) => ({
       getFunds: build.query({
         query: () => ({ url: '/funds' }),
+        // A screen that accepts a recent list would otherwise inherit the error of a later request.
+        forceRefetch: ({ endpointState }) => endpointState?.status === 'rejected',
         providesTags: ['Funds'],
         extraOptions: { offlineCache: { scope: 'public', isPinned: true } },
       }),

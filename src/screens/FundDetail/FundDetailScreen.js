@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { AllocationCard, TopHoldingsCard } from './AssetCards';
 import { KeyFactsCard } from './KeyFactsCard';
@@ -8,16 +8,27 @@ import { PriceSummary } from './PriceSummary';
 import { Button, Card, Columns, EmptyState, ResourceView, Screen } from '../../components';
 import { FactsheetPanel } from '../../components/FactsheetPanel/FactsheetPanel';
 import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButton';
-import { useFunds } from '../../hooks/useFunds';
+import { useCachedFunds } from '../../hooks/useFunds';
 import { useLocale } from '../../hooks/useLocale';
 import { combineResources, isNotFound, useResource } from '../../hooks/useResource';
 import { getFund, getFundPrices } from '../../services/fundService';
+
+const DetailCards = memo(function DetailCards({ fund }) {
+  return (
+    <>
+      <KeyFactsCard fund={fund} />
+      <PerformanceCard fund={fund} />
+      <AllocationCard keyFacts={fund.keyFacts} />
+      <TopHoldingsCard keyFacts={fund.keyFacts} />
+    </>
+  );
+});
 
 export function FundDetailScreen({ navigation, route }) {
   const { fundId } = route.params;
   const { t, localiseField } = useLocale();
   const [range, setRange] = useState('1Y');
-  const funds = useFunds();
+  const funds = useCachedFunds();
   const detail = useResource(getFund, fundId);
   const prices = useResource(getFundPrices, { fundId, range });
 
@@ -74,16 +85,7 @@ export function FundDetailScreen({ navigation, route }) {
           <FactsheetPanel fund={fund} funds={funds} />
         </Card>
       )}
-      <ResourceView resource={detail}>
-        {(fundDetail) => (
-          <>
-            <KeyFactsCard fund={fundDetail} />
-            <PerformanceCard fund={fundDetail} />
-            <AllocationCard keyFacts={fundDetail.keyFacts} />
-            <TopHoldingsCard keyFacts={fundDetail.keyFacts} />
-          </>
-        )}
-      </ResourceView>
+      <ResourceView resource={detail}>{(fundDetail) => <DetailCards fund={fundDetail} />}</ResourceView>
     </Screen>
   );
 }
