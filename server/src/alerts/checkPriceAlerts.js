@@ -47,6 +47,8 @@ const CHECK_ALERTS = `
  * triggers. `client` is the price import's transaction. Resolves to the number of messages.
  */
 export async function checkPriceAlerts(client, { fundIds, now }) {
+  // With a million alerts, JIT compilation takes 0.6 s and the default `work_mem` sends the joins to disk.
+  await client.query("SET LOCAL jit = off; SET LOCAL work_mem = '64MB'");
   const { rowCount } = await client.query(CHECK_ALERTS, [fundIds, getBusinessDate(now), now]);
   return rowCount;
 }

@@ -2,6 +2,9 @@ import path from 'node:path';
 
 import express from 'express';
 
+// With the default of 64 kB, the chunks of concurrent downloads await garbage collection in greater volume.
+const CHUNK_BYTES = 16 * 1024;
+
 function setDocumentHeaders(response, filePath) {
   const { name: contentHash, ext: extension } = path.parse(filePath);
   response.set({
@@ -22,7 +25,12 @@ function handleRangeError(error, _request, response, next) {
 
 /** Streams DOCUMENT_DIRECTORY. Names are content hashes, so a response never changes. */
 export function createDocumentRouter({ config }) {
-  const options = { index: false, redirect: false, setHeaders: setDocumentHeaders };
+  const options = {
+    index: false,
+    redirect: false,
+    highWaterMark: CHUNK_BYTES,
+    setHeaders: setDocumentHeaders,
+  };
   return express
     .Router()
     .use('/documents', express.static(config.documentDirectory, options), handleRangeError);
