@@ -16,3 +16,8 @@ export function parseCalendarDate(date) {
 export function addToDate(date, duration) {
   return parseCalendarDate(date).plus(duration).toISODate();
 }
+
+/** Returns the month, `YYYY-MM`, of a calendar `date`. */
+export function getMonth(date) {
+  return date.slice(0, 'YYYY-MM'.length);
+}

@@ -10,3 +10,8 @@ export function getSeminarPhase({ status, registrationClosesAt, startsAt, endsAt
   if (now >= Date.parse(startsAt)) return 'started';
   return now >= Date.parse(registrationClosesAt) ? 'closed' : 'open';
 }
+
+/** True if the member has a seat and the seminar is not cancelled. Only such a member gets the join link. */
+export function isAttending({ registered, status }) {
+  return registered && status === 'scheduled';
+}

@@ -6,7 +6,7 @@ export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/banyan_dev';
 
 /** Returns the URL of `databaseName` on the PostgreSQL server of DEV_DATABASE_URL. */
-export function getDatabaseUrl(databaseName) {
+function getDatabaseUrl(databaseName) {
   return Object.assign(new URL(DEV_DATABASE_URL), { pathname: `/${databaseName}` }).href;
 }
 
@@ -33,7 +33,7 @@ export async function createDatabase(databaseName, templateName = 'template0') {
   await runMaintenanceQuery(`CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`);
 }
 
-export async function dropDatabase(databaseName) {
+async function dropDatabase(databaseName) {
   await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
 }
 

@@ -1,12 +1,11 @@
-import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import { api } from '../services/api';
+import { api, getCacheKey } from '../services/api';
 
 /** Combines the result of an RTK Query hook with the response that an earlier request stored. */
 function useStoredFallback(endpoint, queryArgs, query, { skip = false }) {
   const hasLiveData = query.currentData !== undefined;
-  const cacheKey = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
+  const cacheKey = getCacheKey(endpoint, queryArgs);
   const storedQuery = api.endpoints.getStoredResponse.useQuery(cacheKey, { skip: skip || hasLiveData });
   const response = hasLiveData
     ? { data: query.currentData, fetchedAt: query.fulfilledTimeStamp }

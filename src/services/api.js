@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import { createApi } from '@reduxjs/toolkit/query/react';
+import { createApi, defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
 
 /** The API answered 401 to the current access token. */
 export const accessTokenRejected = createAction('session/accessTokenRejected');
@@ -35,6 +35,11 @@ export const api = createApi({
     }),
   }),
 });
+
+/** Returns the key under which RTK Query, and therefore the response cache, keeps a response of `endpoint`. */
+export function getCacheKey(endpoint, queryArgs) {
+  return defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
+}
 
 /** Refetches every subscribed query with one of `tags`, and resolves when the requests have ended. */
 export const refetchTags = (tags) => async (dispatch) => {

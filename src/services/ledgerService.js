@@ -8,7 +8,7 @@ async function runLedgerOperation(operation, { extra, type }) {
   }
 }
 
-/** The ledger on the phone. It is separate from `api`, which is reset whenever a session starts or ends. */
+/** The ledger on the phone. It is separate from `api`, which is reset whenever a session ends. */
 export const ledgerApi = createApi({
   reducerPath: 'ledgerApi',
   baseQuery: runLedgerOperation,

@@ -1,17 +1,13 @@
 import { NEWS_CATEGORIES } from '@banyan/domain/newsCategories';
-import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
-import { api } from './api';
+import { api, getCacheKey } from './api';
 
 // `language` is an argument of each endpoint, so that the two languages have separate cache entries.
 const getHeaders = (language) => ({ 'Accept-Language': language });
 
 async function findListedItem(responseCache, { newsId, language }) {
   for (const category of [undefined, ...NEWS_CATEGORIES]) {
-    const cacheKey = defaultSerializeQueryArgs({
-      endpointName: getNews.name,
-      queryArgs: { category, language },
-    });
+    const cacheKey = getCacheKey(getNews, { category, language });
     const response = await responseCache.read(cacheKey);
     const item = response?.data.pages.flatMap((page) => page.items).find(({ id }) => id === newsId);
     if (item) return { data: item, asOf: new Date(response.fetchedAt).toISOString() };

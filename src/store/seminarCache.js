@@ -1,7 +1,5 @@
-import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
-
 import { selectMemberId } from './sessionSlice';
-import { api } from '../services/api';
+import { api, getCacheKey } from '../services/api';
 import {
   getSeminar,
   getSeminarRegistrations,
@@ -10,7 +8,7 @@ import {
 } from '../services/seminarService';
 import { mergeRegistration } from '../utils/seminarLists';
 
-const REGISTRATIONS_CACHE_KEY = defaultSerializeQueryArgs({ endpointName: getSeminarRegistrations.name });
+const REGISTRATIONS_CACHE_KEY = getCacheKey(getSeminarRegistrations);
 
 /** Resolves to the registrations that the phone holds, or undefined if it has none or cannot read them. */
 export const readRegistrations =

@@ -1,11 +1,8 @@
-import { addToDate } from '@banyan/domain/dates';
+import { addToDate, getMonth } from '@banyan/domain/dates';
 
 import { getLocalDate } from './formatDates';
 
 const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
-
-/** Returns the month, `YYYY-MM`, of a calendar `date`. */
-export const getMonth = (date) => date.slice(0, 7);
 
 /** Returns the route parameter `month` if it is valid, or else the current month. */
 export const resolveMonth = (month) => (MONTH_PATTERN.test(month) ? month : getMonth(getLocalDate()));

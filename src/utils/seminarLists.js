@@ -1,11 +1,10 @@
-import { getBusinessDate } from '@banyan/domain/dates';
-import { getSeminarPhase } from '@banyan/domain/seminars';
+import { getBusinessDate, getMonth } from '@banyan/domain/dates';
+import { getSeminarPhase, isAttending } from '@banyan/domain/seminars';
 import { groups, sort } from 'd3-array';
 
 export const NO_FILTERS = { format: 'all', spokenLanguages: [], hasSeats: false };
 
 const hasEnded = (seminar, now) => Date.parse(seminar.endsAt) <= now;
-const isAttending = (seminar) => seminar.registered && seminar.status === 'scheduled';
 
 export function hasFilters({ format, spokenLanguages, hasSeats }) {
   return format !== 'all' || spokenLanguages.length > 0 || hasSeats;
@@ -23,7 +22,7 @@ export function filterUpcomingSeminars(seminars, { format, spokenLanguages, hasS
 
 /** Returns `[month, seminars]` pairs, where `month` is the `YYYY-MM` of the start in Hong Kong. */
 export function groupByMonth(seminars) {
-  return groups(seminars, ({ startsAt }) => getBusinessDate(new Date(startsAt)).slice(0, 'YYYY-MM'.length));
+  return groups(seminars, ({ startsAt }) => getMonth(getBusinessDate(new Date(startsAt))));
 }
 
 /** Splits `registrations`, earliest first, into `upcoming` in that order and `past`, latest first. */

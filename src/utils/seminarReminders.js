@@ -1,4 +1,5 @@
 import { getLocalisedField } from '@banyan/domain/languages';
+import { isAttending } from '@banyan/domain/seminars';
 
 import { describeSchedule, describeVenue } from './seminarText';
 import { i18n } from '../locales';
@@ -24,7 +25,7 @@ function buildSeminarReminders(seminar, locale) {
 export function buildReminders(seminars, language, now) {
   const locale = { t: i18n.getFixedT(language), language };
   return seminars
-    .filter(({ registered, status }) => registered && status === 'scheduled')
+    .filter(isAttending)
     .flatMap((seminar) => buildSeminarReminders(seminar, locale))
     .filter(({ date }) => date > now)
     .sort((first, second) => first.date - second.date)

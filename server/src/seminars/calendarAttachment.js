@@ -1,3 +1,4 @@
+import { isAttending } from '@banyan/domain/seminars';
 import ical from 'ical-generator';
 
 import { MESSAGE_TEXT } from './messageText.js';
@@ -7,14 +8,13 @@ import { MESSAGE_TEXT } from './messageText.js';
  * higher SEQUENCE, so a calendar updates or removes its event. `eventText` is `{ summary, location, description }`.
  */
 export function buildCalendarAttachment({ payload, member, config }, eventText) {
-  const isAttending = payload.registered && payload.status === 'scheduled';
-  const method = isAttending ? 'REQUEST' : 'CANCEL';
+  const method = isAttending(payload) ? 'REQUEST' : 'CANCEL';
   const calendar = ical({ method, prodId: { company: 'Banyan MPF', product: 'Seminars' } });
   calendar.createEvent({
     ...eventText,
     id: `${payload.confirmationCode}@${new URL(config.publicUrl).hostname}`,
     sequence: payload.revision + (payload.registered ? 0 : 1),
-    status: isAttending ? 'CONFIRMED' : 'CANCELLED',
+    status: isAttending(payload) ? 'CONFIRMED' : 'CANCELLED',
     start: payload.startsAt,
     end: payload.endsAt,
     url: payload.joinUrl,

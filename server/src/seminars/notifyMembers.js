@@ -1,3 +1,5 @@
+import { isAttending } from '@banyan/domain/seminars';
+
 /** The payload is a snapshot: enough to render an email, and for a phone to correct itself without a session. */
 function buildPayload({ id, joinUrl, ...seminar }, event, confirmationCode) {
   const registered = confirmationCode !== null && event !== 'unregistered';
@@ -7,7 +9,7 @@ function buildPayload({ id, joinUrl, ...seminar }, event, confirmationCode) {
     seminarId: id,
     registered,
     confirmationCode,
-    joinUrl: registered && seminar.status === 'scheduled' ? joinUrl : null,
+    joinUrl: isAttending({ registered, status: seminar.status }) ? joinUrl : null,
   };
 }
 

@@ -1,4 +1,5 @@
 import { getLocalisedField } from '@banyan/domain/languages';
+import { isAttending } from '@banyan/domain/seminars';
 
 const LIST_START = Buffer.from('{"items":[');
 const LIST_END = Buffer.from(']}');
@@ -19,7 +20,7 @@ export function formatSeminar(row, { memberId, language }) {
   return Object.assign(seminar, participation, {
     title: getLocalisedField(row, 'title', language),
     venue: getLocalisedField(row, 'venue', language),
-    joinUrl: participation.registered && row.status === 'scheduled' ? joinUrl : null,
+    joinUrl: isAttending({ registered: participation.registered, status: row.status }) ? joinUrl : null,
   });
 }
 

@@ -1,3 +1,4 @@
+import { getMonth } from '@banyan/domain/dates';
 import { roundDecimal } from '@banyan/domain/decimals';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,7 +11,6 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { deleteLedgerEntry, saveLedgerEntry } from '../../services/ledgerService';
 import { amountSchema, createTextSchema } from '../../utils/fieldSchemas';
 import { getLocalDate } from '../../utils/formatDates';
-import { getMonth } from '../../utils/ledgerMonths';
 
 const MAX_NOTE_LENGTH = 200;
 const NEW_ENTRY_FIELDS = { kind: 'income', category: 'salary', amount: '', note: '' };

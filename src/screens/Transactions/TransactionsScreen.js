@@ -1,3 +1,4 @@
+import { getMonth } from '@banyan/domain/dates';
 import { groups } from 'd3-array';
 import { useMemo, useState } from 'react';
 
@@ -31,7 +32,7 @@ export function TransactionsScreen({ route }) {
 
   const sections = useMemo(
     () =>
-      groups(resource.data ?? [], ({ date }) => date.slice(0, 7)).map(([month, items]) => ({
+      groups(resource.data ?? [], ({ date }) => getMonth(date)).map(([month, items]) => ({
         title: formatDate(month, 'month'),
         items,
       })),

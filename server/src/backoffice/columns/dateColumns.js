@@ -1,4 +1,4 @@
-import { BUSINESS_TIME_ZONE } from '@banyan/domain/dates';
+import { BUSINESS_TIME_ZONE, getMonth } from '@banyan/domain/dates';
 import { DateTime, FixedOffsetZone, Info } from 'luxon';
 
 import { memoiseParser } from './memoiseParser.js';
@@ -138,7 +138,7 @@ export function defineMonth() {
     parse: memoiseParser((text, format) => {
       const monthGroups = matchGroups(MONTH_PATTERNS, normaliseDateText(text));
       const dateTime = monthGroups ? createDateTime(monthGroups, {}) : parseDateTime(text, format).dateTime;
-      return dateTime.toISODate().slice(0, 'YYYY-MM'.length);
+      return getMonth(dateTime.toISODate());
     }),
   };
 }
